@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+/** This file and the bundles built from it both sit one folder below the package's root. */
+export const PACKAGE_ROOT = path.resolve(import.meta.dirname, '..');

@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@shared': path.resolve(import.meta.dirname, 'shared') } },
   test: {
     include: ['{shared,server,demo,scripts}/**/*.test.ts'],
+    globalSetup: 'demo/testing/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -1,0 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { sessions } from '../../db/schema/accounts';
+import type { Context } from '../context';
+import { hashToken, newToken } from '../tokens';
+
+export interface Sessions {
+  /** Returns the new session's token. */
+  open(db: Db, userId: string): Promise<string>;
+  passengerIdOf(token: string): Promise<string | null>;
+  revoke(token: string): Promise<void>;
+}
+
+export function createSessions({ db, clock }: Context): Sessions {
+  const ownerOf = db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('session_owner');
+
+  return {
+    async open(transaction, userId) {
+      const token = newToken();
+      await transaction.insert(sessions).values({ tokenHash: hashToken(token), userId, createdAt: clock.now() });
+      return token;
+    },
+    async passengerIdOf(token) {
+      const [session] = await ownerOf.execute({ tokenHash: hashToken(token) });
+      return session?.userId ?? null;
+    },
+    async revoke(token) {
+      await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { asc, eq } from 'drizzle-orm';
+
+import type { TaxiType } from '@shared/contract/fleet';
+
+import { taxiTypes } from '../../db/schema/fleet';
+import type { Context } from '../context';
+
+export interface TaxiTypes {
+  listActive(): Promise<TaxiType[]>;
+  put(taxiType: TaxiType): Promise<TaxiType>;
+}
+
+export function createTaxiTypes({ db }: Context): TaxiTypes {
+  const active = db
+    .select()
+    .from(taxiTypes)
+    .where(eq(taxiTypes.active, true))
+    .orderBy(asc(taxiTypes.perKm), asc(taxiTypes.id))
+    .prepare('active_taxi_types');
+
+  return {
+    listActive: () => active.execute(),
+    async put(taxiType) {
+      await db.insert(taxiTypes).values(taxiType).onConflictDoUpdate({ target: taxiTypes.id, set: taxiType });
+      return taxiType;
+    },
+  };
+}

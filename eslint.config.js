@@ -27,6 +27,7 @@ const zones = [
 export default defineConfig([
   globalIgnores(['dist', 'build', '.data', '.cache', '.expo', 'test-results', 'android', 'ios']),
   expo,
+  { files: ['*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescript.recommended],

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { ContactScreen } from '@/screens/ContactScreen';
+import { HistoryScreen } from '@/screens/HistoryScreen';
+import { HomeScreen } from '@/screens/HomeScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  return (
+    // Detaching also takes a hidden tab out of a browser's tab order.
+    <Tab.Navigator
+      detachInactiveScreens
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Contact" component={ContactScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,2 @@
+export { FollowScreen } from '@/screens/FollowScreen';
+export { PassengerFlow } from './PassengerFlow';

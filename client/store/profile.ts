@@ -1,0 +1,25 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+
+import { accountsApi, type User } from '@shared/contract/accounts';
+import type { RequestOf } from '@shared/contract/endpoint';
+
+import { api, call } from './api';
+
+export const profileApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    profile: build.query<User, void>({ query: () => call(accountsApi.getProfile, {}) }),
+    updateProfile: build.mutation<User, RequestOf<typeof accountsApi.updateProfile>['body']>({
+      query: (body) => call(accountsApi.updateProfile, { body }),
+    }),
+  }),
+});
+
+const { profile, updateProfile } = profileApi.endpoints;
+
+export const profileSlice = createSlice({
+  name: 'profile',
+  initialState: null as User | null,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(profile.matchFulfilled, updateProfile.matchFulfilled), (_user, { payload }) => payload),
+});

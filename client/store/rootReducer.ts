@@ -1,0 +1,44 @@
+import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+
+import { api } from './api';
+import { catalogueSlice } from './catalogue';
+import { connectionSlice } from './connection';
+import { draftSlice } from './draft';
+import { profileSlice } from './profile';
+import { sessionSlice, signedIn, signedOut } from './session';
+import { settingsSlice } from './settings';
+import { toastSlice } from './toast';
+import { tripsSlice } from './trips';
+
+const slices = combineSlices(
+  api,
+  catalogueSlice,
+  connectionSlice,
+  draftSlice,
+  profileSlice,
+  sessionSlice,
+  settingsSlice,
+  toastSlice,
+  tripsSlice,
+);
+
+export type RootState = ReturnType<typeof slices>;
+
+// prettier-ignore
+export const PERSISTED: (keyof RootState)[] = [
+  'catalogue',
+  'profile',
+  'settings',
+  'trips',
+];
+
+/** Everything else is the passenger's, and goes when they do. The query cache is reset by its own action. */
+const OF_THE_DEVICE: (keyof RootState)[] = ['api', 'catalogue', 'connection', 'settings'];
+
+export const passengerChanged = isAnyOf(signedIn, signedOut);
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const kept =
+    state && passengerChanged(action) ? Object.fromEntries(OF_THE_DEVICE.map((key) => [key, state[key]])) : state;
+  return slices(kept, action);
+}

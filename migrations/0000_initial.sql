@@ -75,6 +75,14 @@ CREATE TABLE "taxi_types" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "offers" (
+	"trip_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "offers_trip_id_driver_id_pk" PRIMARY KEY("trip_id","driver_id")
+);
+--> statement-breakpoint
 CREATE TABLE "share_links" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"trip_id" uuid NOT NULL
@@ -94,6 +102,12 @@ CREATE TABLE "trips" (
 	"route" text NOT NULL,
 	"return_route" text,
 	"approach_route" text,
+	"route_min" double precision,
+	"return_min" double precision,
+	"approach_min" double precision,
+	"approach_from" jsonb,
+	"idempotency_key" text,
+	"booking_hash" text,
 	"currency" text NOT NULL,
 	"rates" jsonb NOT NULL,
 	"est_distance_km" double precision NOT NULL,
@@ -116,6 +130,8 @@ CREATE TABLE "trips" (
 	"accepted_at" timestamp (3) with time zone,
 	"arrived_at" timestamp (3) with time zone,
 	"started_at" timestamp (3) with time zone,
+	"wait_started_at" timestamp (3) with time zone,
+	"return_started_at" timestamp (3) with time zone,
 	"completed_at" timestamp (3) with time zone,
 	"ended_at" timestamp (3) with time zone
 );
@@ -128,6 +144,8 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_passenger_id_users_id_fk" FOREIGN 
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_positions" ADD CONSTRAINT "driver_positions_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_taxi_type_id_taxi_types_id_fk" FOREIGN KEY ("taxi_type_id") REFERENCES "public"."taxi_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -136,9 +154,12 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "ratings_passenger_id_index" ON "ratings" USING btree ("passenger_id");--> statement-breakpoint
 CREATE INDEX "tickets_by_passenger" ON "tickets" USING btree ("passenger_id","created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
 CREATE INDEX "tickets_newest_first" ON "tickets" USING btree ("created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_offer_per_trip" ON "offers" USING btree ("trip_id") WHERE "offers"."closed_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_offer_per_driver" ON "offers" USING btree ("driver_id") WHERE "offers"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "share_links_trip_id_index" ON "share_links" USING btree ("trip_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_trip_per_passenger" ON "trips" USING btree ("passenger_id") WHERE "trips"."status" in ('requested', 'accepted', 'arriving', 'in_progress');--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_trip_per_driver" ON "trips" USING btree ("driver_id") WHERE "trips"."status" in ('requested', 'accepted', 'arriving', 'in_progress');--> statement-breakpoint
+CREATE UNIQUE INDEX "one_trip_per_idempotency_key" ON "trips" USING btree ("passenger_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "trip_history" ON "trips" USING btree ("passenger_id","requested_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
 CREATE INDEX "trips_newest_first" ON "trips" USING btree ("requested_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
 CREATE INDEX "trips_owed_by_passenger" ON "trips" USING btree ("passenger_id") WHERE "trips"."amount_due" > 0;--> statement-breakpoint

@@ -1,13 +1,17 @@
 import type { Route } from '../middleware/route';
 import type { Services } from '../services';
+import { drivingRoutes } from './driving';
 import { fleetRoutes } from './fleet';
 import { placeRoutes } from './places';
 import { serviceRoutes } from './service';
+import { tripRoutes } from './trips';
 
 export function allRoutes(services: Services): Route[] {
   return [
     // Express tries these in order, so the busiest come first.
     ...fleetRoutes(services),
+    ...tripRoutes(services),
+    ...drivingRoutes(services),
     ...placeRoutes(services),
     ...serviceRoutes(services),
   ];

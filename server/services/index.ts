@@ -5,37 +5,37 @@ import type { Role } from '@shared/contract/endpoint';
 import { createSessions, type Sessions } from './accounts/sessions';
 import type { Chore } from './chores';
 import type { Context } from './context';
-import { createTaxiTypes, type TaxiTypes } from './fleet/taxiTypes';
 import { createPlaces, type Places } from './places';
 import { createStatus, type Status } from './status';
 import { hashToken } from './tokens';
+import { createRides, type RideServices } from './trips/rides';
 
 /** For each role, the id of a token's holder, or null for a token that is not theirs. */
 export type Identify = Record<Exclude<Role, 'anyone'>, (token: string) => Promise<string | null>>;
 
-export interface Services {
+export interface Services extends RideServices {
   identify: Identify;
   chores: Chore[];
   status: Status;
   places: Places;
-  taxiTypes: TaxiTypes;
   sessions: Sessions;
 }
 
 export function createServices(context: Context): Services {
   const sessions = createSessions(context);
+  const rides = createRides(context);
   const adminHash = Buffer.from(hashToken(context.adminToken));
 
   return {
     identify: {
       passenger: sessions.passengerIdOf,
-      driver: async () => null,
+      driver: rides.services.drivers.driverIdOf,
       admin: async (token) => (timingSafeEqual(Buffer.from(hashToken(token)), adminHash) ? 'admin' : null),
     },
-    chores: [],
+    chores: [...rides.chores],
     status: createStatus(context),
     places: createPlaces(context),
-    taxiTypes: createTaxiTypes(context),
+    ...rides.services,
     sessions,
   };
 }

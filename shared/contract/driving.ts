@@ -26,6 +26,9 @@ export const driverJob = z.object({
 });
 export type DriverJob = z.output<typeof driverJob>;
 
+const meterReading = z.object({ distanceKm: z.number().min(0).nullish(), waitMinutes: z.number().min(0).nullish() });
+export type MeterReading = z.output<typeof meterReading>;
+
 const step = { method: 'POST', role: 'driver', response: driverTrip } as const;
 
 export const drivingApi = {
@@ -51,6 +54,6 @@ export const drivingApi = {
     ...step,
     path: '/driver/trips/:id/complete',
     summary: 'End the ride. Without a distance, the estimate is the fare',
-    body: z.object({ distanceKm: z.number().min(0).nullish(), waitMinutes: z.number().min(0).nullish() }),
+    body: meterReading,
   }),
 };

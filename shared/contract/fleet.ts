@@ -47,6 +47,7 @@ const driverDetails = z.object({
   vehicleModel: label,
   taxiTypeId,
 });
+export type DriverDetails = z.output<typeof driverDetails>;
 
 export const driver = driverDetails.extend({
   id: z.string(),
@@ -60,6 +61,7 @@ export const driver = driverDetails.extend({
 export type Driver = z.output<typeof driver>;
 
 const driverToken = z.object({ id: z.string(), token: z.string() });
+export type DriverToken = z.output<typeof driverToken>;
 
 export const fleetApi = {
   listTaxiTypes: endpoint({

@@ -108,7 +108,17 @@ export type SharedTrip = z.output<typeof sharedTrip>;
 
 export const cancelReasonInput = text(1, 200, 'reason');
 
+/** `cancelReason` when the passenger did not cancel: a code for the app to translate. */
+export const CANCEL_CODES = ['driver_cancelled', 'driver_silent', 'closed_by_office'] as const;
+export type CancelCode = (typeof CANCEL_CODES)[number];
+
+const cancellation = z.object({ reason: cancelReasonInput, expectedFee: moneyInput.optional() });
+export type Cancellation = z.output<typeof cancellation>;
+
+export const bookingHeaders = z.object({ 'Idempotency-Key': z.string().min(1).max(255).optional() });
+
 const tripPage = z.object({ trips: z.array(trip), nextCursor: z.string().nullable() });
+export type TripPage = z.output<typeof tripPage>;
 
 export const tripsApi = {
   quote: endpoint({
@@ -155,7 +165,7 @@ export const tripsApi = {
     path: '/trips/:id/cancel',
     role: 'passenger',
     summary: 'Cancel before the ride starts',
-    body: z.object({ reason: cancelReasonInput, expectedFee: moneyInput.optional() }),
+    body: cancellation,
     response: trip,
   }),
   share: endpoint({

@@ -1,9 +1,21 @@
 import { sql } from 'drizzle-orm';
-import { boolean, doublePrecision, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { Place } from '@shared/contract/fields';
 import type { Trip } from '@shared/contract/trips';
 import { type FareLine, NO_CHARGE, type Rates } from '@shared/fare';
+import type { LatLng } from '@shared/geo';
 import { LIVE_STATUSES, type TripLeg, type TripStatus } from '@shared/tripStatus';
 
 import { users } from './accounts';
@@ -34,6 +46,16 @@ export const trips = pgTable(
     route: text().notNull(),
     returnRoute: text(),
     approachRoute: text(),
+    /** Minutes by road along each of the three routes. */
+    routeMin: doublePrecision(),
+    returnMin: doublePrecision(),
+    approachMin: doublePrecision(),
+    /** Where the taxi was when its approach was last routed. */
+    approachFrom: jsonb().$type<LatLng>(),
+
+    idempotencyKey: text(),
+    /** Tells a retry from another booking sent with the same key. */
+    bookingHash: text(),
 
     currency: text().notNull(),
     rates: jsonb().$type<Rates>().notNull(),
@@ -60,12 +82,15 @@ export const trips = pgTable(
     acceptedAt: time(),
     arrivedAt: time(),
     startedAt: time(),
+    waitStartedAt: time(),
+    returnStartedAt: time(),
     completedAt: time(),
     endedAt: time(),
   },
   (table) => [
     uniqueIndex('one_live_trip_per_passenger').on(table.passengerId).where(tripIsLive),
     uniqueIndex('one_live_trip_per_driver').on(table.driverId).where(tripIsLive),
+    uniqueIndex('one_trip_per_idempotency_key').on(table.passengerId, table.idempotencyKey),
     index('trip_history').on(table.passengerId, newestFirst(table.requestedAt), newestFirst(table.id)),
     index('trips_newest_first').on(newestFirst(table.requestedAt), newestFirst(table.id)),
     index('trips_owed_by_passenger').on(table.passengerId).where(tripIsOwed),
@@ -74,6 +99,28 @@ export const trips = pgTable(
 );
 
 export type TripRow = typeof trips.$inferSelect;
+
+export const offerIsOpen = sql.raw('"offers"."closed_at" is null');
+
+/** Closed offers stay, so that no driver is asked twice about a trip. */
+export const offers = pgTable(
+  'offers',
+  {
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    driverId: uuid()
+      .notNull()
+      .references(() => drivers.id),
+    expiresAt: time().notNull(),
+    closedAt: time(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.tripId, table.driverId] }),
+    uniqueIndex('one_open_offer_per_trip').on(table.tripId).where(offerIsOpen),
+    uniqueIndex('one_open_offer_per_driver').on(table.driverId).where(offerIsOpen),
+  ],
+);
 
 export const shareLinks = pgTable(
   'share_links',

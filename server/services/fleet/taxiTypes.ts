@@ -3,11 +3,19 @@ import { asc, eq } from 'drizzle-orm';
 import type { TaxiType } from '@shared/contract/fleet';
 
 import { taxiTypes } from '../../db/schema/fleet';
+import { Refusal } from '../../refusal';
 import type { Context } from '../context';
 
 export interface TaxiTypes {
   listActive(): Promise<TaxiType[]>;
   put(taxiType: TaxiType): Promise<TaxiType>;
+}
+
+export function unknownTaxiType(): Refusal {
+  return new Refusal(422, 'unknown_taxi_type', {
+    en: 'That taxi type is not available. Choose another.',
+    es: 'Ese tipo de taxi no está disponible. Elige otro.',
+  });
 }
 
 export function createTaxiTypes({ db }: Context): TaxiTypes {

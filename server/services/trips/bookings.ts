@@ -1,0 +1,119 @@
+import { hash } from 'node:crypto';
+
+import { and, eq, or } from 'drizzle-orm';
+
+import { rates } from '@shared/contract/fleet';
+import type { Booking, Trip } from '@shared/contract/trips';
+import { compareMoney, priceRide } from '@shared/fare';
+import { blocksBooking } from '@shared/tripRules';
+import { isLive } from '@shared/tripStatus';
+
+import type { Db } from '../../db/database';
+import { users } from '../../db/schema/accounts';
+import { taxiTypes } from '../../db/schema/fleet';
+import { tripIsLive, tripIsOwed, trips } from '../../db/schema/trips';
+import { found, unauthorized } from '../../refusal';
+import type { Context } from '../context';
+import type { Dispatcher } from '../dispatch/dispatcher';
+import { unknownTaxiType } from '../fleet/taxiTypes';
+import { planJourney } from './quotes';
+import { activeTrip, cashOnly, fareChanged, keyReused, nameRequired, unpaidTrip } from './refusals';
+import type { TripReader } from './tripReader';
+import { lockTrip } from './tripStore';
+
+export interface Bookings {
+  book(passengerId: string, booking: Booking, idempotencyKey: string | undefined): Promise<Trip>;
+}
+
+/** Makes one passenger's bookings, and the deletion of their account, take turns. */
+async function lockPassenger(transaction: Db, id: string): Promise<void> {
+  const [user] = await transaction
+    .select({ name: users.name, deletedAt: users.deletedAt })
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update');
+  if (!user || user.deletedAt) throw unauthorized();
+  if (!user.name) throw nameRequired();
+}
+
+async function findRetried(
+  transaction: Db,
+  passengerId: string,
+  key: string,
+  bookingHash: string,
+): Promise<string | undefined> {
+  const [earlier] = await transaction
+    .select({ id: trips.id, bookingHash: trips.bookingHash })
+    .from(trips)
+    .where(and(eq(trips.passengerId, passengerId), eq(trips.idempotencyKey, key)));
+  if (earlier && earlier.bookingHash !== bookingHash) throw keyReused();
+  return earlier?.id;
+}
+
+/** Refuses a passenger who has a live trip or an unpaid card trip. */
+export async function requireNoOpenTrip(transaction: Db, passengerId: string, now: Date): Promise<void> {
+  const unsettled = await transaction
+    .select()
+    .from(trips)
+    .where(and(eq(trips.passengerId, passengerId), or(tripIsLive, tripIsOwed)));
+  for (const seen of unsettled) {
+    const trip = isLive(seen.status) ? await lockTrip(transaction, seen.id, now) : seen;
+    if (isLive(trip.status)) throw activeTrip(trip.id);
+    if (blocksBooking(trip)) throw unpaidTrip(trip.id);
+  }
+}
+
+export function createBookings(context: Context, dispatcher: Dispatcher, reader: TripReader): Bookings {
+  const { db, clock, city } = context;
+
+  async function place(
+    transaction: Db,
+    passengerId: string,
+    booking: Booking,
+    idempotencyKey?: string,
+  ): Promise<string> {
+    await lockPassenger(transaction, passengerId);
+    const bookingHash = hash('sha256', JSON.stringify(booking), 'base64url');
+    const retried = idempotencyKey && (await findRetried(transaction, passengerId, idempotencyKey, bookingHash));
+    if (retried) return retried;
+
+    const now = clock.now();
+    await requireNoOpenTrip(transaction, passengerId, now);
+    const { expectedFare, ...wanted } = booking;
+    const [type] = await transaction.select().from(taxiTypes).where(eq(taxiTypes.id, wanted.taxiTypeId));
+    if (!type?.active) throw unknownTaxiType();
+    if (wanted.paymentMethod === 'card' && 'checkout' in context && context.checkout === null) throw cashOnly();
+
+    const plan = planJourney(city, wanted);
+    const fare = priceRide(type, plan.estDistanceKm, plan.waitMinutes);
+    if (expectedFare && compareMoney(expectedFare, fare.total) !== 0) throw fareChanged(fare.total, type.currency);
+
+    const [trip] = await transaction
+      .insert(trips)
+      .values({
+        ...wanted,
+        ...plan,
+        passengerId,
+        taxiTypeName: type.name,
+        currency: type.currency,
+        rates: rates.parse(type),
+        estFare: fare.total,
+        fareLines: fare.lines,
+        idempotencyKey,
+        bookingHash,
+        requestedAt: now,
+      })
+      .returning({ id: trips.id });
+    return found(trip).id;
+  }
+
+  return {
+    async book(passengerId, booking, idempotencyKey) {
+      const id = await db.transaction((transaction) => place(transaction, passengerId, booking, idempotencyKey));
+      // Read before any driver can answer, so that a new booking always comes back as `requested`.
+      const trip = await reader.get(id);
+      await dispatcher.makeOffers();
+      return trip;
+    },
+  };
+}

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { sessions } from '../../db/schema/accounts';
+import { batchedLookup } from '../batches';
 import type { Context } from '../context';
 import { hashToken, newToken } from '../tokens';
 
@@ -13,11 +14,12 @@ export interface Sessions {
 }
 
 export function createSessions({ db, clock }: Context): Sessions {
-  const ownerOf = db
-    .select({ userId: sessions.userId })
+  const owners = db
+    .select({ key: sessions.tokenHash, userId: sessions.userId })
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_owner');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('keys')})`)
+    .prepare('session_owners');
+  const sessionOf = batchedLookup((keys) => owners.execute({ keys }));
 
   return {
     async open(transaction, userId) {
@@ -26,7 +28,7 @@ export function createSessions({ db, clock }: Context): Sessions {
       return token;
     },
     async passengerIdOf(token) {
-      const [session] = await ownerOf.execute({ tokenHash: hashToken(token) });
+      const session = await sessionOf(hashToken(token));
       return session?.userId ?? null;
     },
     async revoke(token) {

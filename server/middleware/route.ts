@@ -74,6 +74,8 @@ export function mountRoutes(app: Express, routes: readonly Route[], identify: Id
       const query = endpoint.query && parseInput(endpoint.query, request.query);
       const body = await readBody(endpoint, request, response);
       response.setHeader('Cache-Control', 'private, no-cache');
+      // fetch() adds "no-cache" to a request with its own If-None-Match, and Express would then never answer 304.
+      delete request.headers['cache-control'];
       const call = { callerId, token, params: request.params, query, body, request, response } as Call<Endpoint>;
       send(endpoint, response, await handle(call));
     });

@@ -10,6 +10,18 @@ export type BookingInput = RequestOf<typeof tripsApi.book>['body'];
 
 export const BOOKING: BookingInput = { pickup: PLAZA, drop: TERMINAL, taxiTypeId: 'standard', paymentMethod: 'cash' };
 
+let journeysUsed = 0;
+
+/** A 10 km journey on the straight-line city, too far from any other for their taxis to mix. */
+export function remoteJourney(): Pick<BookingInput, 'pickup' | 'drop'> {
+  const pickup = { label: 'Pickup', lat: 10 + (journeysUsed % 50), lng: Math.floor(journeysUsed++ / 50) };
+  return { pickup, drop: { ...northOf(pickup, 10 / 1.3), label: 'Drop' } };
+}
+
+export async function offeredTripId(driver: Caller): Promise<string | null> {
+  return (await driver.call(drivingApi.job, {})).offer?.tripId ?? null;
+}
+
 export interface Ride {
   passenger: Passenger;
   driver: Driver;

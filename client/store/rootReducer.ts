@@ -9,6 +9,7 @@ import { sessionSlice, signedIn, signedOut } from './session';
 import { settingsSlice } from './settings';
 import { toastSlice } from './toast';
 import { tripsSlice } from './trips';
+import { whereaboutsSlice } from './whereabouts';
 
 const slices = combineSlices(
   api,
@@ -20,6 +21,7 @@ const slices = combineSlices(
   settingsSlice,
   toastSlice,
   tripsSlice,
+  whereaboutsSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

@@ -10,7 +10,8 @@ export interface ServerProcessOptions {
   databaseUrl: string;
   /** Give a restarted server the old one's port, and its callers carry on. */
   port?: number;
-  clockAheadSec?: number;
+  /** Stops the clock at this time, in ms since 1970. By default it runs. */
+  frozenAt?: number;
   /** By default, the straight-line stand-in. */
   city?: CityOptions;
 }
@@ -48,7 +49,7 @@ export async function startChild(script: string, args: string[] = []): Promise<C
   };
 }
 
-/** The real server in a process of its own, with a running clock. */
+/** The real server in a process of its own. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<Child & Actors> {
   const child = await startChild(path.join(import.meta.dirname, 'serverProcessMain.ts'), [JSON.stringify(options)]);
   return { ...child, ...actorsAt(child.url, ADMIN_TOKEN) };

@@ -1,5 +1,4 @@
 import { loadCity } from '../../server/city/loadCity';
-import { addSeconds } from '../../server/clock';
 import { openPostgres } from '../../server/db/postgres';
 import { listen } from '../../server/listen';
 import { createLogger } from '../../server/logger';
@@ -8,7 +7,7 @@ import { straightLineCity } from '../straightLineCity';
 import type { ServerProcessOptions } from './serverProcess';
 import { ADMIN_TOKEN } from './testServer';
 
-const { databaseUrl, port = 0, clockAheadSec = 0, city }: ServerProcessOptions = JSON.parse(process.argv[2] ?? '');
+const { databaseUrl, port = 0, frozenAt, city }: ServerProcessOptions = JSON.parse(process.argv[2] ?? '');
 
 process.on('disconnect', () => process.exit());
 process.on('message', () => process.send?.(process.resourceUsage()));
@@ -17,7 +16,7 @@ const logger = createLogger('error');
 const listener = await listen('127.0.0.1', port);
 await serveDemo(listener, {
   db: (await openPostgres(databaseUrl, logger)).db,
-  clock: { now: () => addSeconds(new Date(), clockAheadSec) },
+  clock: { now: () => new Date(frozenAt ?? Date.now()) },
   city: city ? await loadCity(city) : straightLineCity,
   logger,
   adminToken: ADMIN_TOKEN,

@@ -4,6 +4,7 @@ import { api } from './api';
 import { catalogueSlice } from './catalogue';
 import { connectionSlice } from './connection';
 import { draftSlice } from './draft';
+import { pendingBookingSlice } from './pendingBooking';
 import { profileSlice } from './profile';
 import { sessionSlice, signedIn, signedOut } from './session';
 import { settingsSlice } from './settings';
@@ -16,6 +17,7 @@ const slices = combineSlices(
   catalogueSlice,
   connectionSlice,
   draftSlice,
+  pendingBookingSlice,
   profileSlice,
   sessionSlice,
   settingsSlice,
@@ -29,6 +31,8 @@ export type RootState = ReturnType<typeof slices>;
 // prettier-ignore
 export const PERSISTED: (keyof RootState)[] = [
   'catalogue',
+  'draft',
+  'pendingBooking',
   'profile',
   'settings',
   'trips',

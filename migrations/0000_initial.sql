@@ -1,16 +1,35 @@
+CREATE TABLE "photos" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "photos_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone,
+	"resend_at" timestamp (3) with time zone,
+	"failures" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"touched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"phone" text,
 	"facebook_id" text,
 	"name" text DEFAULT '' NOT NULL,
 	"suggested_name" text,
 	"email" text,
+	"photo_id" text,
 	"default_payment" text DEFAULT 'cash' NOT NULL,
 	"push_token" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -136,6 +155,7 @@ CREATE TABLE "trips" (
 	"ended_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ratings" ADD CONSTRAINT "ratings_passenger_id_users_id_fk" FOREIGN KEY ("passenger_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -151,6 +171,7 @@ ALTER TABLE "trips" ADD CONSTRAINT "trips_passenger_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "trips" ADD CONSTRAINT "trips_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_taxi_type_id_taxi_types_id_fk" FOREIGN KEY ("taxi_type_id") REFERENCES "public"."taxi_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_touched_at_index" ON "sign_in_codes" USING btree ("touched_at");--> statement-breakpoint
 CREATE INDEX "ratings_passenger_id_index" ON "ratings" USING btree ("passenger_id");--> statement-breakpoint
 CREATE INDEX "tickets_by_passenger" ON "tickets" USING btree ("passenger_id","created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
 CREATE INDEX "tickets_newest_first" ON "tickets" USING btree ("created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint

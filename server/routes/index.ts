@@ -1,5 +1,6 @@
 import type { Route } from '../middleware/route';
 import type { Services } from '../services';
+import { accountRoutes } from './accounts';
 import { drivingRoutes } from './driving';
 import { fleetRoutes } from './fleet';
 import { placeRoutes } from './places';
@@ -13,6 +14,7 @@ export function allRoutes(services: Services): Route[] {
     ...tripRoutes(services),
     ...drivingRoutes(services),
     ...placeRoutes(services),
+    ...accountRoutes(services),
     ...serviceRoutes(services),
   ];
 }

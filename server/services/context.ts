@@ -2,6 +2,7 @@ import type { City } from '../city/city';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Logger } from '../logger';
+import type { SmsSender } from '../providers/sms';
 
 /** What the services are built from. Production, the demo and the tests each supply their own. */
 export interface Context {
@@ -9,6 +10,7 @@ export interface Context {
   clock: Clock;
   city: City;
   logger: Logger;
+  sms: SmsSender;
   adminToken: string;
   /** The address that passengers reach the server at, with no trailing slash. */
   publicUrl: string;

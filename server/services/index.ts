@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 
 import type { Role } from '@shared/contract/endpoint';
 
-import { createSessions, type Sessions } from './accounts/sessions';
+import { type AccountServices, createAccounts } from './accounts/accounts';
 import type { Chore } from './chores';
 import type { Context } from './context';
 import { createPlaces, type Places } from './places';
@@ -13,29 +13,28 @@ import { createRides, type RideServices } from './trips/rides';
 /** For each role, the id of a token's holder, or null for a token that is not theirs. */
 export type Identify = Record<Exclude<Role, 'anyone'>, (token: string) => Promise<string | null>>;
 
-export interface Services extends RideServices {
+export interface Services extends AccountServices, RideServices {
   identify: Identify;
   chores: Chore[];
   status: Status;
   places: Places;
-  sessions: Sessions;
 }
 
 export function createServices(context: Context): Services {
-  const sessions = createSessions(context);
+  const accounts = createAccounts(context);
   const rides = createRides(context);
   const adminHash = Buffer.from(hashToken(context.adminToken));
 
   return {
     identify: {
-      passenger: sessions.passengerIdOf,
+      passenger: accounts.services.sessions.passengerIdOf,
       driver: rides.services.drivers.driverIdOf,
       admin: async (token) => (timingSafeEqual(Buffer.from(hashToken(token)), adminHash) ? 'admin' : null),
     },
-    chores: [...rides.chores],
+    chores: [...rides.chores, ...accounts.chores],
     status: createStatus(context),
     places: createPlaces(context),
     ...rides.services,
-    sessions,
+    ...accounts.services,
   };
 }

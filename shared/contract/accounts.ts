@@ -29,6 +29,8 @@ export const emailInput = z
 
 export const user = z.object({
   id: z.string(),
+  /** Grows with every change, so that the app can tell a late answer from a new one. */
+  version: z.number(),
   phone: z.string().nullable(),
   facebookId: z.string().nullable(),
   /** Empty until Profile setup is done. */
@@ -47,6 +49,7 @@ export type User = z.output<typeof user>;
 export const profileChanges = z
   .object({ name: nameInput, email: emailInput, defaultPayment: paymentMethod, pushToken: label.nullable() })
   .partial();
+export type ProfileChanges = z.output<typeof profileChanges>;
 
 const session = z.object({ token: z.string(), isNewUser: z.boolean() });
 

@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import type { PaymentMethod } from '@shared/contract/fields';
 
@@ -6,11 +6,13 @@ import { time } from './columns';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
+  version: integer().notNull().default(1),
   phone: text().unique(),
   facebookId: text().unique(),
   name: text().notNull().default(''),
   suggestedName: text(),
   email: text(),
+  photoId: text(),
   defaultPayment: text().$type<PaymentMethod>().notNull().default('cash'),
   pushToken: text(),
   createdAt: time().notNull(),
@@ -27,4 +29,30 @@ export const sessions = pgTable(
     createdAt: time().notNull(),
   },
   (table) => [index().on(table.userId)],
+);
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+export const photos = pgTable('photos', {
+  id: text().primaryKey(),
+  userId: uuid()
+    .notNull()
+    .unique()
+    .references(() => users.id),
+  jpeg: bytes().notNull(),
+});
+
+/** One row for each number that is signing in. Neither the number nor its code is stored in the clear. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    phoneHash: text().primaryKey(),
+    codeHash: text(),
+    expiresAt: time(),
+    resendAt: time(),
+    failures: integer().notNull().default(0),
+    lockedUntil: time(),
+    touchedAt: time().notNull(),
+  },
+  (table) => [index().on(table.touchedAt)],
 );

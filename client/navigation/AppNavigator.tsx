@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { Splash } from '@/components/ui/Splash';
@@ -11,7 +12,7 @@ import { SignInFlow } from './SignInFlow';
 import { useMainScreens } from './useMainScreens';
 
 // Off by default in a browser, where hidden tabs would stay reachable by keyboard.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export function AppNavigator(): ReactElement {
   const hasFonts = useAppFonts();

@@ -5,7 +5,7 @@ import type { RefusalBody } from '@shared/contract/fields';
 import { fleetApi } from '@shared/contract/fleet';
 import type { LatLng } from '@shared/geo';
 
-import { DEMO_CODE } from '../demoServer';
+import { DEMO_CODE } from '../demoCode';
 
 export const PLAZA = { label: 'Plaza Independencia, Ciudad Vieja', lat: -34.9065, lng: -56.1998 };
 export const TERMINAL = { label: 'Terminal Tres Cruces, Tres Cruces', lat: -34.8938, lng: -56.1663 };
@@ -52,7 +52,8 @@ export interface Actors {
   addDriver(at: LatLng, details?: Partial<RequestOf<typeof fleetApi.addDriver>['body']>): Promise<Driver>;
 }
 
-let phonesUsed = 0;
+// Test files that share a server must not share numbers.
+let nextPhone = 15_550_000_000 + Math.floor(Math.random() * 9_000_000);
 
 export function actorsAt(url: string, adminToken: string): Actors {
   const nobody = callerAt(url);
@@ -61,7 +62,7 @@ export function actorsAt(url: string, adminToken: string): Actors {
     nobody,
     admin,
     async addPassenger(name = 'Test Passenger') {
-      const phone = `+1555${2_000_000 + phonesUsed++}`;
+      const phone = `+${nextPhone++}`;
       await nobody.call(accountsApi.requestCode, { body: { phone } });
       const { token } = await nobody.call(accountsApi.verifyCode, { body: { phone, code: DEMO_CODE } });
       const passenger = callerAt(url, token);

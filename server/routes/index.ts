@@ -4,7 +4,9 @@ import { accountRoutes } from './accounts';
 import { drivingRoutes } from './driving';
 import { fleetRoutes } from './fleet';
 import { placeRoutes } from './places';
+import { ratingRoutes } from './ratings';
 import { serviceRoutes } from './service';
+import { supportRoutes } from './support';
 import { tripRoutes } from './trips';
 
 export function allRoutes(services: Services): Route[] {
@@ -16,5 +18,7 @@ export function allRoutes(services: Services): Route[] {
     ...placeRoutes(services),
     ...accountRoutes(services),
     ...serviceRoutes(services),
+    ...ratingRoutes(services),
+    ...supportRoutes(services),
   ];
 }

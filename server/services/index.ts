@@ -6,7 +6,9 @@ import { type AccountServices, createAccounts } from './accounts/accounts';
 import type { Chore } from './chores';
 import type { Context } from './context';
 import { createPlaces, type Places } from './places';
+import { createRatings, type Ratings } from './ratings';
 import { createStatus, type Status } from './status';
+import { createSupport, type Support } from './support';
 import { hashToken } from './tokens';
 import { createRides, type RideServices } from './trips/rides';
 
@@ -17,6 +19,8 @@ export interface Services extends AccountServices, RideServices {
   identify: Identify;
   chores: Chore[];
   status: Status;
+  ratings: Ratings;
+  support: Support;
   places: Places;
 }
 
@@ -33,6 +37,8 @@ export function createServices(context: Context): Services {
     },
     chores: [...rides.chores, ...accounts.chores],
     status: createStatus(context),
+    ratings: createRatings(context),
+    support: createSupport(context),
     places: createPlaces(context),
     ...rides.services,
     ...accounts.services,

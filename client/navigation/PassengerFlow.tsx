@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RecordsWatcher } from '@/components/history/RecordsWatcher';
 import { TripWatcher } from '@/components/trip/TripWatcher';
 import { Splash } from '@/components/ui/Splash';
 import { useAppSelector } from '@/hooks/useStore';
@@ -46,7 +47,15 @@ export function PassengerFlow(): ReactElement {
     );
   }
   return (
-    <Flow paths={PATHS} beside={<TripWatcher />}>
+    <Flow
+      paths={PATHS}
+      beside={
+        <>
+          <TripWatcher />
+          <RecordsWatcher />
+        </>
+      }
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />

@@ -8,6 +8,7 @@ import { pendingBookingSlice } from './pendingBooking';
 import { profileSlice } from './profile';
 import { sessionSlice, signedIn, signedOut } from './session';
 import { settingsSlice } from './settings';
+import { ticketsSlice } from './tickets';
 import { toastSlice } from './toast';
 import { tripsSlice } from './trips';
 import { whereaboutsSlice } from './whereabouts';
@@ -21,6 +22,7 @@ const slices = combineSlices(
   profileSlice,
   sessionSlice,
   settingsSlice,
+  ticketsSlice,
   toastSlice,
   tripsSlice,
   whereaboutsSlice,
@@ -35,6 +37,7 @@ export const PERSISTED: (keyof RootState)[] = [
   'pendingBooking',
   'profile',
   'settings',
+  'tickets',
   'trips',
 ];
 

@@ -1,0 +1,88 @@
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { usePalette } from '@/hooks/usePalette';
+import { useSendText } from '@/hooks/useSendText';
+import { useAppSelector } from '@/hooks/useStore';
+import { splitLabel } from '@/lib/format';
+import { ticketsApi } from '@/store/tickets';
+import { replyInput, type SupportTicket } from '@shared/contract/support';
+
+import { FailureBanner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { layout } from '../ui/layout';
+import { Pill } from '../ui/Pill';
+import { Txt } from '../ui/Txt';
+
+const TONES = { open: 'warning', answered: 'success', closed: 'muted' } as const;
+
+function ReplyBox({ ticketId }: { ticketId: string }): ReactElement {
+  const { t } = useTranslation();
+  const [reply] = ticketsApi.useReplyToTicketMutation();
+  const [isOpen, setIsOpen] = useState(false);
+  const form = useSendText(
+    replyInput,
+    (text) => reply({ id: ticketId, text }),
+    () => setIsOpen(false),
+  );
+
+  if (!isOpen)
+    return (
+      <Button
+        variant="plain"
+        icon="corner-up-left"
+        label={t('feedback.contact.reply')}
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  return (
+    <>
+      <Field label={t('feedback.contact.reply')} multiline autoFocus {...form.field} />
+      <FailureBanner error={form.failure} />
+      <Button variant="secondary" label={t('feedback.contact.sendReply')} {...form.button} />
+    </>
+  );
+}
+
+export const TicketCard = memo(function TicketCard({ ticket }: { ticket: SupportTicket }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = usePalette();
+  const trip = useAppSelector((state) => (ticket.tripId ? state.trips[ticket.tripId] : undefined));
+  const messages = [{ from: 'passenger', text: ticket.message, at: ticket.createdAt } as const, ...ticket.replies];
+
+  return (
+    <Card>
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Txt variant="strong">{t(`feedback.contact.subjects.${ticket.subject}`)}</Txt>
+          {trip && (
+            <Txt variant="small" ink="muted">
+              {t('feedback.contact.linkedTrip', { trip: splitLabel(trip.drop.label).title })}
+            </Txt>
+          )}
+        </View>
+        <Pill tone={TONES[ticket.status]} label={t(`feedback.contact.status.${ticket.status}`)} />
+      </View>
+      {messages.map(({ from, text, at }, index) => (
+        <View
+          key={index}
+          style={[styles.message, { backgroundColor: from === 'admin' ? colors.accentTint : colors.mutedTint }]}
+        >
+          <Txt variant="small" ink="muted">
+            {t(`feedback.contact.from.${from}`)} · {format.dateTime(at)}
+          </Txt>
+          <Txt selectable>{text}</Txt>
+        </View>
+      ))}
+      {ticket.status !== 'closed' && <ReplyBox ticketId={ticket.id} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({ message: { padding: SPACE.sm, borderRadius: RADIUS.input } });

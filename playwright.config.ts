@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+
+import { PLAZA } from './demo/testing/actors';
+import { CHROMIUM_OPTIONS } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  tsconfig: 'tsconfig.node.json',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  // Generous, since they only bound a failure and the machine may be busy.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    launchOptions: CHROMIUM_OPTIONS,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'America/Montevideo',
+    geolocation: { latitude: PLAZA.lat, longitude: PLAZA.lng },
+    permissions: ['geolocation'],
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

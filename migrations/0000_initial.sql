@@ -94,6 +94,17 @@ CREATE TABLE "taxi_types" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checkouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"amount" numeric(16, 2) NOT NULL,
+	"currency" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"charge_id" text,
+	"active_at" timestamp (3) with time zone NOT NULL,
+	"follow_up_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "offers" (
 	"trip_id" uuid NOT NULL,
 	"driver_id" uuid NOT NULL,
@@ -164,6 +175,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_passenger_id_users_id_fk" FOREIGN 
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "driver_positions" ADD CONSTRAINT "driver_positions_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_taxi_type_id_taxi_types_id_fk" FOREIGN KEY ("taxi_type_id") REFERENCES "public"."taxi_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkouts" ADD CONSTRAINT "checkouts_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_driver_id_drivers_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."drivers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "share_links" ADD CONSTRAINT "share_links_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -175,6 +187,8 @@ CREATE INDEX "sign_in_codes_touched_at_index" ON "sign_in_codes" USING btree ("t
 CREATE INDEX "ratings_passenger_id_index" ON "ratings" USING btree ("passenger_id");--> statement-breakpoint
 CREATE INDEX "tickets_by_passenger" ON "tickets" USING btree ("passenger_id","created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
 CREATE INDEX "tickets_newest_first" ON "tickets" USING btree ("created_at" DESC NULLS FIRST,"id" DESC NULLS FIRST);--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_checkout_per_trip" ON "checkouts" USING btree ("trip_id") WHERE "checkouts"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "checkouts_to_follow_up" ON "checkouts" USING btree ("follow_up_at") WHERE "checkouts"."follow_up_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_offer_per_trip" ON "offers" USING btree ("trip_id") WHERE "offers"."closed_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "one_open_offer_per_driver" ON "offers" USING btree ("driver_id") WHERE "offers"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "share_links_trip_id_index" ON "share_links" USING btree ("trip_id");--> statement-breakpoint

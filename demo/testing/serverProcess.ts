@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import type { CityOptions } from '../../server/city/loadCity';
+import type { CheckoutSettings } from '../../server/providers/checkout';
 import { type Actors, actorsAt } from './actors';
 import { ADMIN_TOKEN } from './testServer';
 
@@ -14,6 +15,8 @@ export interface ServerProcessOptions {
   frozenAt?: number;
   /** By default, the straight-line stand-in. */
   city?: CityOptions;
+  /** By default, a stand-in that dies with the server. */
+  checkout?: CheckoutSettings;
 }
 
 export interface Child {

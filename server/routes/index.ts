@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { accountRoutes } from './accounts';
 import { drivingRoutes } from './driving';
 import { fleetRoutes } from './fleet';
+import { paymentRoutes } from './payments';
 import { placeRoutes } from './places';
 import { ratingRoutes } from './ratings';
 import { serviceRoutes } from './service';
@@ -18,6 +19,7 @@ export function allRoutes(services: Services): Route[] {
     ...placeRoutes(services),
     ...accountRoutes(services),
     ...serviceRoutes(services),
+    ...paymentRoutes(services),
     ...ratingRoutes(services),
     ...supportRoutes(services),
   ];

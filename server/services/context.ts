@@ -2,6 +2,7 @@ import type { City } from '../city/city';
 import type { Clock } from '../clock';
 import type { Db } from '../db/database';
 import type { Logger } from '../logger';
+import type { CheckoutProvider } from '../providers/checkout';
 import type { SmsSender } from '../providers/sms';
 
 /** What the services are built from. Production, the demo and the tests each supply their own. */
@@ -11,6 +12,8 @@ export interface Context {
   city: City;
   logger: Logger;
   sms: SmsSender;
+  /** Null where the firm takes cash only. */
+  checkout: CheckoutProvider | null;
   adminToken: string;
   /** The address that passengers reach the server at, with no trailing slash. */
   publicUrl: string;

@@ -5,6 +5,7 @@ import type { Role } from '@shared/contract/endpoint';
 import { type AccountServices, createAccounts } from './accounts/accounts';
 import type { Chore } from './chores';
 import type { Context } from './context';
+import { createPayments, type PaymentServices } from './payments';
 import { createPlaces, type Places } from './places';
 import { createRatings, type Ratings } from './ratings';
 import { createStatus, type Status } from './status';
@@ -15,7 +16,7 @@ import { createRides, type RideServices } from './trips/rides';
 /** For each role, the id of a token's holder, or null for a token that is not theirs. */
 export type Identify = Record<Exclude<Role, 'anyone'>, (token: string) => Promise<string | null>>;
 
-export interface Services extends AccountServices, RideServices {
+export interface Services extends AccountServices, RideServices, PaymentServices {
   identify: Identify;
   chores: Chore[];
   status: Status;
@@ -27,6 +28,7 @@ export interface Services extends AccountServices, RideServices {
 export function createServices(context: Context): Services {
   const accounts = createAccounts(context);
   const rides = createRides(context);
+  const payments = createPayments(context);
   const adminHash = Buffer.from(hashToken(context.adminToken));
 
   return {
@@ -35,12 +37,13 @@ export function createServices(context: Context): Services {
       driver: rides.services.drivers.driverIdOf,
       admin: async (token) => (timingSafeEqual(Buffer.from(hashToken(token)), adminHash) ? 'admin' : null),
     },
-    chores: [...rides.chores, ...accounts.chores],
+    chores: [...rides.chores, ...accounts.chores, ...payments.chores],
     status: createStatus(context),
     ratings: createRatings(context),
     support: createSupport(context),
     places: createPlaces(context),
     ...rides.services,
+    ...payments.services,
     ...accounts.services,
   };
 }

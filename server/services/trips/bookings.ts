@@ -82,7 +82,7 @@ export function createBookings(context: Context, dispatcher: Dispatcher, reader:
     const { expectedFare, ...wanted } = booking;
     const [type] = await transaction.select().from(taxiTypes).where(eq(taxiTypes.id, wanted.taxiTypeId));
     if (!type?.active) throw unknownTaxiType();
-    if (wanted.paymentMethod === 'card' && 'checkout' in context && context.checkout === null) throw cashOnly();
+    if (wanted.paymentMethod === 'card' && !context.checkout) throw cashOnly();
 
     const plan = planJourney(city, wanted);
     const fare = priceRide(type, plan.estDistanceKm, plan.waitMinutes);

@@ -1,6 +1,6 @@
 import CheapRuler from 'cheap-ruler';
 
-import { decodeRoute, headingBetween, type LatLng, type Pose } from './geo';
+import { decodeRoute, distanceKm, headingBetween, type LatLng, type Pose } from './geo';
 
 type LngLat = [number, number];
 
@@ -27,11 +27,7 @@ export class RouteLine {
 
   /** How far along the route its nearest spot to `point` is, and how far `point` is from that spot. */
   locate(point: LatLng): { alongKm: number; offKm: number } {
-    const nearest = this.ruler.pointOnLine(this.line, toLngLat(point));
-    return {
-      alongKm: this.ruler.lineDistance([...this.line.slice(0, nearest.index + 1), nearest.point]),
-      offKm: this.ruler.distance(nearest.point, toLngLat(point)),
-    };
+    return this.locateOn(this.line, point);
   }
 
   poseAt(alongKm: number): Pose {
@@ -40,8 +36,24 @@ export class RouteLine {
     return { ...this.pointAt(km), heading };
   }
 
-  remainingFrom(alongKm: number): LatLng[] {
-    return this.ruler.lineSliceAlong(alongKm, Infinity, this.line).map(toLatLng);
+  /** Like `locate`, on one stretch only, since a route may pass the same spot twice. */
+  locateBetween(point: LatLng, fromKm: number, untilKm: number): { alongKm: number; offKm: number } {
+    const stretch = this.ruler.lineSliceAlong(fromKm, untilKm, this.line);
+    if (stretch.length < 2) return { alongKm: fromKm, offKm: distanceKm(this.pointAt(fromKm), point) };
+    const { alongKm, offKm } = this.locateOn(stretch, point);
+    return { alongKm: fromKm + alongKm, offKm };
+  }
+
+  remainingFrom(alongKm: number, untilKm = Infinity): LatLng[] {
+    return this.ruler.lineSliceAlong(alongKm, untilKm, this.line).map(toLatLng);
+  }
+
+  private locateOn(line: LngLat[], point: LatLng): { alongKm: number; offKm: number } {
+    const nearest = this.ruler.pointOnLine(line, toLngLat(point));
+    return {
+      alongKm: this.ruler.lineDistance([...line.slice(0, nearest.index + 1), nearest.point]),
+      offKm: this.ruler.distance(nearest.point, toLngLat(point)),
+    };
   }
 
   private pointAt(alongKm: number): LatLng {

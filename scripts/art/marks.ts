@@ -44,6 +44,6 @@ export const PINS = {
     '<circle cx="50" cy="50" r="48" fill="#1976D2" opacity=".18"/>',
     withShadow(`<circle cx="50" cy="50" r="19" fill="#1976D2" stroke="${WHITE}" stroke-width="7"/>`, 2.5),
   ),
-  pickup: stop('#1B7431', `<circle cx="50" cy="31" r="8" fill="${WHITE}"/>`),
+  pickup: stop('#212121', `<circle cx="50" cy="31" r="8" fill="${WHITE}"/>`),
   drop: stop(ROSE, `<rect x="42.5" y="23.5" width="15" height="15" rx="2" fill="${WHITE}"/>`),
 };

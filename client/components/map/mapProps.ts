@@ -1,8 +1,9 @@
+import type { Subject } from '@/lib/camera';
 import type { NearbyTaxi } from '@shared/contract/fleet';
 import type { LatLng, Pose } from '@shared/geo';
 
 /** The map moves whenever this changes by value. Null leaves it where the passenger put it. */
-export type Camera = { centre: LatLng; zoom?: number } | { fit: readonly LatLng[] } | null;
+export type Camera = Subject | null;
 
 export interface TrackedTaxi {
   taxiTypeId: string;

@@ -1,0 +1,55 @@
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { Platform } from 'react-native';
+import { type MapMarker, Marker } from 'react-native-maps';
+
+import comfort from '../../../../assets/markers/comfort.png';
+import drop from '../../../../assets/markers/drop.png';
+import me from '../../../../assets/markers/me.png';
+import pickup from '../../../../assets/markers/pickup.png';
+import standard from '../../../../assets/markers/standard.png';
+import van from '../../../../assets/markers/van.png';
+import { PIN_ANCHORS, type PinMarkerProps, type TaxiMarkerProps } from '../surfaceProps';
+import { toCoordinate } from './coordinates';
+
+const IMAGES = { standard, comfort, van, me, pickup, drop };
+const MIDDLE = { x: 0.5, y: 0.5 };
+
+/** A plain bitmap, which the two platforms name differently. Views as markers are slow, and clipped on Android. */
+function bitmap(name: keyof typeof IMAGES): { icon: number } | { image: number } {
+  return Platform.OS === 'ios' ? { icon: IMAGES[name] } : { image: IMAGES[name] };
+}
+
+export function PinMarker({ pin, at, label }: PinMarkerProps): ReactElement {
+  return (
+    <Marker
+      {...bitmap(pin)}
+      coordinate={toCoordinate(at)}
+      anchor={{ x: 0.5, y: PIN_ANCHORS[pin] }}
+      zIndex={pin === 'me' ? 0 : 2}
+      tracksViewChanges={false}
+      accessibilityLabel={label}
+    />
+  );
+}
+
+export function TaxiMarker({ ref, look, start, label, onPress }: TaxiMarkerProps): ReactElement {
+  const marker = useRef<MapMarker>(null);
+  useImperativeHandle(ref, () => ({
+    place: (pose) => marker.current?.setNativeProps({ coordinate: toCoordinate(pose), rotation: pose.heading }),
+    fade: (opacity) => marker.current?.setNativeProps({ opacity }),
+  }));
+  return (
+    <Marker
+      ref={marker}
+      {...bitmap(look)}
+      coordinate={toCoordinate(start)}
+      rotation={start.heading}
+      opacity={0}
+      anchor={MIDDLE}
+      zIndex={1}
+      tracksViewChanges={false}
+      accessibilityLabel={label}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { Line } from './web/Line';
+export { PinMarker, TaxiMarker } from './web/markers';
+export { Surface } from './web/Surface';

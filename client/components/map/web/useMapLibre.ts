@@ -1,0 +1,78 @@
+import type { Map, VectorTileSource } from 'maplibre-gl';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { MAP_PALETTES } from '@/constants/mapPalette';
+import { ZOOM } from '@/constants/mapZoom';
+import { useConfig } from '@/hooks/useCatalogue';
+import { useIsShown } from '@/hooks/useIsShown';
+import { useScheme } from '@/hooks/usePalette';
+import type { Viewpoint } from '@/lib/camera';
+
+import { CITY_SOURCE } from './mapContext';
+import type * as MapLibre from './mapLibre';
+
+const RETRY_MS = 8000;
+
+interface Setup {
+  container: RefObject<HTMLDivElement | null>;
+  start: Viewpoint;
+  still: boolean;
+}
+
+/** Loads MapLibre and keeps a map of the city in `container`. Whatever fails to load is tried again. */
+export function useMapLibre({ container, start, still }: Setup): { map: Map | null; isFailing: boolean } {
+  const [library, setLibrary] = useState<typeof MapLibre | null>(null);
+  const [map, setMap] = useState<Map | null>(null);
+  const [isFailing, setFailing] = useState(false);
+  const hasFailedTile = useRef(false);
+  const isShown = useIsShown();
+  const scheme = useScheme();
+  const city = useConfig()?.city;
+  const tilesVersion = city?.tiles?.version;
+
+  const load = useEffectEvent(() => {
+    const streets = map?.getSource<VectorTileSource>(CITY_SOURCE);
+    hasFailedTile.current = false;
+    if (streets) streets.setTiles(streets.tiles);
+    else import('./mapLibre').then(setLibrary, () => setFailing(true));
+  });
+  useEffect(() => load(), []);
+  useEffect(() => {
+    if (!isFailing || !isShown) return undefined;
+    const timer = setInterval(load, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [isFailing, isShown]);
+
+  const create = useEffectEvent(({ createMap, mapStyle }: typeof MapLibre, element: HTMLElement) =>
+    createMap({
+      container: element,
+      style: mapStyle(MAP_PALETTES[scheme], city),
+      center: start.centre,
+      zoom: start.zoom ?? ZOOM.street,
+      interactive: !still,
+    }),
+  );
+  useEffect(() => {
+    if (!library || !container.current) return undefined;
+    const created = create(library, container.current);
+    created.once('style.load', () => setMap(created));
+    created.on('error', () => {
+      hasFailedTile.current = true;
+      setFailing(true);
+    });
+    created.on('idle', () => setFailing(hasFailedTile.current));
+    return () => {
+      setMap(null);
+      created.remove();
+    };
+  }, [library, container, tilesVersion]);
+
+  const repaint = useEffectEvent(() => {
+    if (!library || !map) return;
+    // The sources are kept, so that the route stays drawn and no tile is fetched again.
+    map.setStyle({ ...library.mapStyle(MAP_PALETTES[scheme], city), sources: map.getStyle().sources });
+  });
+  useEffect(() => repaint(), [scheme, map]);
+
+  return { map, isFailing };
+}

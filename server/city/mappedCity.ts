@@ -1,5 +1,5 @@
 import type { Place } from '@shared/contract/fields';
-import type { LatLng } from '@shared/geo';
+import { isInside, type LatLng } from '@shared/geo';
 
 import type { CityData } from './buildCity';
 import type { City, Route, RouteFailure } from './city';
@@ -43,7 +43,8 @@ export function createMappedCity(data: CityData, version: string, trafficFactor:
       });
     },
 
-    search: (query, near = centre) => placeSearch.search(query, near),
+    // From another town every spot is about as far, which would only count against hits found by their kind.
+    search: (query, near) => placeSearch.search(query, near && isInside(bounds, near) ? near : centre),
 
     reverse({ lat, lng }): (Place & { kerb: LatLng }) | null {
       const kerb = area.kerbFor({ lat, lng });

@@ -2,24 +2,23 @@ import Flatbush from 'flatbush';
 
 import { lngScale, lowest, METRES_PER_DEGREE, metresBetween, type Position, positionAt } from '../geometry';
 import { sortedIndex } from '../lists';
-import { createDistrictFinder, joinLabel } from './districts';
+import { createDistrictFinder } from './districts';
+import { joinLabel } from './labels';
 import type { PlaceData } from './placeData';
 
 const HOUSE_METRES = 60;
-/** A point this near a well-known place is named after it. */
-const LANDMARK = { metres: 30, prominence: 1.5 };
+/** At a house's door, that house is meant, even in the shadow of a landmark. */
+const DOOR_METRES = 12;
 /** The house across the road is a worse stand-in than one a few doors along. */
 const OTHER_SIDE_NUMBERS = 10;
 
 /** Finds houses by number or by position, and words their labels. */
 export class Addresses {
   private readonly houses: Flatbush | null;
-  private readonly entries: Flatbush | null;
-  private readonly districtAt: (point: Position) => string;
+  readonly districtAt: (point: Position) => string;
 
   constructor(private readonly places: PlaceData) {
     this.houses = places.houseIndex && Flatbush.from(places.houseIndex);
-    this.entries = places.entryIndex && Flatbush.from(places.entryIndex);
     this.districtAt = createDistrictFinder(places.districts);
   }
 
@@ -46,28 +45,26 @@ export class Addresses {
 
   /** The landmark or house at a point, or failing those the given street and the district. */
   labelAt(point: Position, street: () => string): string {
-    const { entryPositions, entryProminence, entryLabel, streetCount, housePositions, districts } = this.places;
-    const isLandmark = (entry: number): boolean =>
-      entry >= streetCount &&
-      entryProminence[entry]! >= LANDMARK.prominence &&
-      !districts.names.includes(this.places.entryName[entry]!);
-    const landmark = nearestWithin(this.entries, entryPositions, point, LANDMARK.metres, isLandmark);
-    if (landmark !== undefined) return entryLabel[landmark]!;
-    const house = nearestWithin(this.houses, housePositions, point, HOUSE_METRES);
-    return house === undefined ? joinLabel(street(), this.districtAt(point)) : this.labelOf(house);
+    const landmark = this.landmarkAt(point);
+    const house = this.houseAt(point, landmark ? DOOR_METRES : HOUSE_METRES);
+    if (house !== undefined) return this.labelOf(house);
+    return landmark ?? joinLabel(street(), this.districtAt(point));
   }
-}
 
-function nearestWithin(
-  index: Flatbush | null,
-  positions: Float64Array,
-  point: Position,
-  metres: number,
-  accepts?: (item: number) => boolean,
-): number | undefined {
-  const [lng, lat] = point;
-  const height = metres / METRES_PER_DEGREE;
-  const width = height / lngScale(lat);
-  const found = index?.search(lng - width, lat - height, lng + width, lat + height, accepts) ?? [];
-  return lowest(found, (item) => metresBetween(point, positionAt(positions, item)));
+  private landmarkAt(point: Position): string | undefined {
+    const { landmarks, entryPositions, entryProminence, entryLabel } = this.places;
+    const around = landmarks.filter(
+      ({ entry, metres }) => metresBetween(point, positionAt(entryPositions, entry)) <= metres,
+    );
+    const best = lowest(around, ({ entry }) => -entryProminence[entry]!);
+    return best && entryLabel[best.entry];
+  }
+
+  private houseAt(point: Position, metres: number): number | undefined {
+    const [lng, lat] = point;
+    const height = metres / METRES_PER_DEGREE;
+    const width = height / lngScale(lat);
+    const found = this.houses?.search(lng - width, lat - height, lng + width, lat + height) ?? [];
+    return lowest(found, (house) => metresBetween(point, positionAt(this.places.housePositions, house)));
+  }
 }

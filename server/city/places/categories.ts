@@ -10,7 +10,7 @@ export interface Category {
 }
 
 const CATEGORIES: [tags: string, words: string, prominence: number, label?: Category['label']][] = [
-  ['aeroway=aerodrome', 'airport,aeropuerto', 1, 'landmark'],
+  ['aeroway=aerodrome', 'airport,aeropuerto', 0.7, 'landmark'],
   ['amenity=bus_station', 'bus station,bus terminal,terminal de omnibus,estacion de autobuses', 2.2, 'landmark'],
   ['railway=station', 'train station,railway station,estacion de tren', 1.6, 'landmark'],
   ['amenity=ferry_terminal', 'ferry terminal,ferry,port,puerto', 1.6, 'landmark'],
@@ -20,6 +20,7 @@ const CATEGORIES: [tags: string, words: string, prominence: number, label?: Cate
   ['amenity=university amenity=college', 'university,universidad', 1.2, 'landmark'],
   ['tourism=museum', 'museum,museo', 1.1, 'landmark'],
   ['amenity=theatre', 'theatre,teatro', 1.2, 'landmark'],
+  ['place=island', 'island,isla', 2],
   ['place=square', 'square,plaza', 1.8, 'park'],
   ['natural=beach', 'beach,playa', 1.3, 'park'],
   ['leisure=park leisure=garden landuse=recreation_ground', 'park,parque', 0.7, 'park'],

@@ -1,14 +1,17 @@
 import { indexBoxes, packPositions, type Position } from '../geometry';
-import { emptyLists, groupBy, type PackedLists, packLists } from '../lists';
+import { emptyLists, type PackedLists, packLists } from '../lists';
 import type { Shape } from '../osm/shapes';
-import { type Destination, destinationsOf } from './destinations';
-import { createDistrictFinder, type DistrictData, joinLabel } from './districts';
+import { buildCornerData, type CornerData } from './corners';
+import { destinationsOf } from './destinations';
+import { createDistrictFinder, type DistrictData } from './districts';
+import { entriesOf, type Entry, type Surroundings } from './entries';
 import { type Street, streetsOf } from './streets';
 import { wordsOf } from './words';
 
 /** An entry is a street, a place or a district. It has one or more names, and a street has houses. */
 export interface PlaceData {
   districts: DistrictData;
+  corners: CornerData;
   /** Every word, sorted. Elsewhere a word is its index here. */
   words: string[];
   /** The names that hold each word. */
@@ -16,6 +19,8 @@ export interface PlaceData {
   nameWords: PackedLists;
   nameEntry: Uint32Array;
   nameKind: Uint8Array;
+  /** A bit for each word of the name that only says what kind of place it is. */
+  nameKindWords: Uint32Array;
 
   /** Streets come first among the entries. */
   streetCount: number;
@@ -25,7 +30,8 @@ export interface PlaceData {
   entryProminence: Float32Array;
   /** Words that may be typed beside a name: its street, district, city and kind. */
   entryContext: PackedLists;
-  entryIndex: ArrayBuffer | null;
+  /** The well-known places that a pin is named after, and how near it must be. */
+  landmarks: { entry: number; metres: number }[];
 
   /** Houses are in order of street, then of number. */
   streetFirstHouse: Uint32Array;
@@ -38,41 +44,17 @@ export interface PlaceData {
 
 export const NAME_KINDS = { main: 0, other: 1, category: 2 } as const;
 
-export interface Surroundings {
-  cityName: string;
-  isServed(point: Position): boolean;
-  /** The nearest named street that `except` does not mention, or ''. */
-  streetNear(point: Position, except?: string): string;
-}
+type CityAround = Omit<Surroundings, 'districtAt'> & { isServed(point: Position): boolean };
 
-interface Entry {
-  name: string;
-  names: string[];
-  categoryWords: string[];
-  label: string;
-  position: Position;
-  prominence: number;
-  context: string[];
-}
-
-type DistrictFinder = (point: Position) => string;
-
-export function buildPlaceData(shapes: readonly Shape[], around: Surroundings): PlaceData {
+export function buildPlaceData(shapes: readonly Shape[], around: CityAround): PlaceData {
   const streets = streetsOf(shapes).filter(({ middle }) => around.isServed(middle));
   const destinations = destinationsOf(shapes).filter(({ position }) => around.isServed(position));
   const settlements = destinations.filter(({ isDistrict }) => isDistrict);
   // The point that stands for the whole city is not a district of it.
   const parts = settlements.filter(({ name }) => name !== around.cityName || settlements.length === 1);
   const districts = { names: parts.map(({ name }) => name), positions: packPositions(parts.map((d) => d.position)) };
-  const districtAt = createDistrictFinder(districts);
 
-  const entries = tellTwinsApart(
-    [
-      ...streets.map((street) => streetEntry(street, districtAt)),
-      ...destinations.map((destination) => destinationEntry(destination, districtAt, around)),
-    ],
-    around,
-  );
+  const entries = entriesOf(streets, destinations, { ...around, districtAt: createDistrictFinder(districts) });
   const otherNames = new Map(parts.map(({ name, names }) => [name, names]));
   for (const entry of entries) {
     entry.context = [around.cityName, ...entry.context.flatMap((name) => otherNames.get(name) ?? name)];
@@ -80,6 +62,7 @@ export function buildPlaceData(shapes: readonly Shape[], around: Surroundings): 
 
   return {
     districts,
+    corners: buildCornerData(streets),
     ...indexWords(entries),
     ...packHouses(streets),
     streetCount: streets.length,
@@ -87,35 +70,14 @@ export function buildPlaceData(shapes: readonly Shape[], around: Surroundings): 
     entryLabel: entries.map(({ label }) => label),
     entryPositions: packPositions(entries.map(({ position }) => position)),
     entryProminence: Float32Array.from(entries, ({ prominence }) => prominence),
-    entryIndex: indexBoxes(entries.length, (entry) => [entries[entry]!.position, entries[entry]!.position]),
+    landmarks: entries.flatMap(({ landmarkMetres: metres }, entry) => (metres ? { entry, metres } : [])),
   };
 }
 
-function streetEntry({ name, names, middle, samples, prominence }: Street, districtAt: DistrictFinder): Entry {
-  const label = joinLabel(name, districtAt(middle));
-  return { name, names, categoryWords: [], label, position: middle, prominence, context: samples.map(districtAt) };
-}
-
-function destinationEntry(destination: Destination, districtAt: DistrictFinder, around: Surroundings): Entry {
-  const { name, position, isDistrict, categoryWords, houseNumber } = destination;
-  if (isDistrict) return { ...destination, label: joinLabel(name, around.cityName), context: [] };
-  const street = destination.street ?? around.streetNear(position);
-  const address = destination.street && houseNumber ? `${street} ${houseNumber}` : street;
-  const district = districtAt(position);
-  const label = joinLabel(name, address, district);
-  return { ...destination, label, context: [address, district, ...categoryWords] };
-}
-
-/** Where street and district are not enough, the nearest cross street is added. */
-function tellTwinsApart(entries: Entry[], around: Surroundings): Entry[] {
-  for (const twins of groupBy(entries, ({ label }) => label).values()) {
-    if (twins.length === 1) continue;
-    for (const twin of twins) twin.label = joinLabel(twin.label, around.streetNear(twin.position, twin.label));
-  }
-  return entries;
-}
-
-type WordIndex = Pick<PlaceData, 'words' | 'wordNames' | 'nameWords' | 'nameEntry' | 'nameKind' | 'entryContext'>;
+type WordIndex = Pick<
+  PlaceData,
+  'words' | 'wordNames' | 'nameWords' | 'nameEntry' | 'nameKind' | 'nameKindWords' | 'entryContext'
+>;
 
 function indexWords(entries: Entry[]): WordIndex {
   const names = entries.flatMap(({ names: own, categoryWords }, entry) => [
@@ -136,6 +98,10 @@ function indexWords(entries: Entry[]): WordIndex {
     nameWords: packLists(nameWords),
     nameEntry: Uint32Array.from(names, ({ entry }) => entry),
     nameKind: Uint8Array.from(names, ({ kind }) => kind),
+    nameKindWords: Uint32Array.from(names, ({ entry, words: own }) => {
+      const kindWords = entries[entry]!.categoryWords.flatMap((phrase) => phrase.split(' '));
+      return own.reduce((bits, word, at) => (kindWords.includes(word) ? bits | (1 << at) : bits), 0);
+    }),
     entryContext: packLists(contexts.map(toIds)),
   };
 }

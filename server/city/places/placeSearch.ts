@@ -1,28 +1,35 @@
+import FlatQueue from 'flatqueue';
+
 import type { Place } from '@shared/contract/fields';
 import type { LatLng } from '@shared/geo';
 
-import { lowest, metresBetween, type Position, positionAt, toLatLng } from '../geometry';
-import { listAt } from '../lists';
+import { metresBetween, type Position, positionAt, toLatLng } from '../geometry';
 import type { Addresses } from './addresses';
-import { NameMatcher } from './nameMatch';
-import { NAME_KINDS, type PlaceData } from './placeData';
-import { type Term, termsOf } from './terms';
+import { cornersOf } from './corners';
+import { joinLabel } from './labels';
+import { type NameMatch, NameMatcher } from './nameMatch';
+import type { PlaceData } from './placeData';
+import { isTelling, type Term, termsOf } from './terms';
+import { joinsStreets } from './vocabulary';
 
 interface Hit {
-  entry: number;
-  house: number | undefined;
   position: Position;
-  /** Higher is better. */
+  /** Higher is better. Distance is taken off afterwards. */
   score: number;
+  /** Found by its kind rather than its name, so being near matters more. */
+  isCategory?: boolean;
+  /** Worded only for the few hits that are shown. */
+  label(): string;
 }
 
 const MAX_RESULTS = 8;
 /** Hits this far behind the best are noise. */
-const SCORE_SPREAD = 4;
+const SCORE_SPREAD = 3.5;
 const WEIGHT = { prominence: 0.6, prominenceOfAddress: 0.1, distance: 0.2, distanceOfCategory: 0.6 };
 const HOUSE_SCORE = { exact: 2.6, nextDoor: 1.2, none: -0.8 };
-/** Shorter than this, "far" is more likely the start of a name than of "farmacia". */
-const MIN_CATEGORY_LETTERS = 5;
+const CORNER_SCORE = 0.8;
+const MAX_CORNER_SPLITS = 4;
+const MAX_CORNER_STREETS = 20;
 
 export class PlaceSearch {
   private readonly matcher: NameMatcher;
@@ -35,65 +42,74 @@ export class PlaceSearch {
   }
 
   search(query: string, near: LatLng): Place[] {
-    const terms = termsOf(query, this.places.words);
-    const from: Position = [near.lng, near.lat];
-    let hits = this.hitsFor(terms, from, 0);
-    // "Cardal 3342 apto 5": one word that fits nothing is let go, once enough else is typed.
-    if (hits.length === 0 && terms.length > 2) hits = this.hitsFor(terms, from, 1);
-    hits.sort((a, b) => b.score - a.score);
+    const ranked = new FlatQueue<Hit>();
+    for (const hit of this.hitsFor(termsOf(query, this.places.words))) {
+      const km = metresBetween([near.lng, near.lat], hit.position) / 1000;
+      ranked.push(hit, Math.log1p(km) * (hit.isCategory ? WEIGHT.distanceOfCategory : WEIGHT.distance) - hit.score);
+    }
 
+    const worst = (ranked.peekValue() ?? 0) + SCORE_SPREAD;
     const results = new Map<string, Place>();
-    for (const { entry, house, position, score } of hits) {
-      if (results.size === MAX_RESULTS || score < hits[0]!.score - SCORE_SPREAD) break;
-      const label = house === undefined ? this.places.entryLabel[entry]! : this.addresses.labelOf(house);
-      if (!results.has(label)) results.set(label, { label, ...toLatLng(position) });
+    while (results.size < MAX_RESULTS && (ranked.peekValue() ?? Infinity) <= worst) {
+      const hit = ranked.pop()!;
+      const label = hit.label();
+      if (!results.has(label)) results.set(label, { label, ...toLatLng(hit.position) });
     }
     return [...results.values()];
   }
 
-  private hitsFor(terms: Term[], from: Position, strays: number): Hit[] {
-    const hits: Hit[] = [];
-    for (const name of this.candidates(terms)) {
-      const match = this.matcher.match(name, terms, strays);
-      if (!match) continue;
-      const isCategory = this.places.nameKind[name] === NAME_KINDS.category;
-      if (isCategory && !this.namesCategory(terms, name)) continue;
-      const hit = this.hitAt(this.places.nameEntry[name]!, match.houseNumber);
-      const km = metresBetween(from, hit.position) / 1000 || 0;
-      hit.score -= match.doubt + Math.log1p(km) * (isCategory ? WEIGHT.distanceOfCategory : WEIGHT.distance);
-      hits.push(hit);
-    }
-    return hits;
+  private hitsFor(terms: Term[]): Hit[] {
+    const hitsWith = (strays: number): Hit[] => this.matcher.matches(terms, strays).map((match) => this.hitOf(match));
+    const gaps = [...terms.keys()].slice(1);
+    // "Ejido y Colonia". Names hold such joining words too, so each one is tried.
+    const joints = gaps.filter((at) => joinsStreets(terms[at]!.text)).slice(0, MAX_CORNER_SPLITS);
+    const hits = [...hitsWith(0), ...joints.flatMap((at) => this.cornerHits(terms.slice(0, at), terms.slice(at + 1)))];
+    if (hits.length > 0) return hits;
+    return [
+      // "Ejido / Colonia"
+      ...gaps.slice(0, MAX_CORNER_SPLITS).flatMap((at) => this.cornerHits(terms.slice(0, at), terms.slice(at))),
+      // "Cardal 3342, Uruguay": one word that fits nothing is let go, once enough else is typed.
+      ...(terms.length > 2 ? hitsWith(1) : []),
+    ];
   }
 
-  /** The names that hold any telling word of the query. */
-  private candidates(terms: Term[]): Set<number> {
-    const telling = terms.filter((term) => term.role === 'key' && !term.isNumber && term.text.length > 2);
-    const names = new Set<number>();
-    for (const { doubts } of telling.length > 0 ? telling : terms) {
-      for (const word of doubts.keys()) for (const name of listAt(this.places.wordNames, word)) names.add(name);
-    }
-    return names;
-  }
-
-  private namesCategory(terms: Term[], name: number): boolean {
-    const [word] = listAt(this.places.nameWords, name);
-    const term = lowest(terms, ({ doubts }) => doubts.get(word!) ?? Infinity);
-    return term !== undefined && (term.doubts.get(word!) === 0 || term.text.length >= MIN_CATEGORY_LETTERS);
-  }
-
-  private hitAt(entry: number, number: number | undefined): Hit {
-    const { entryProminence, entryPositions, housePositions, houseNumber } = this.places;
+  private hitOf({ entry, doubt, houseNumber, isCategory }: NameMatch): Hit {
+    const { entryProminence, entryPositions, entryLabel, housePositions } = this.places;
     const prominence = entryProminence[entry]!;
-    const house = number === undefined ? undefined : this.addresses.houseOn(entry, number);
-    if (number === undefined || house === undefined) {
-      const score = number === undefined ? prominence * WEIGHT.prominence : HOUSE_SCORE.none;
-      return { entry, house, position: positionAt(entryPositions, entry), score };
+    const house = houseNumber === undefined ? undefined : this.addresses.houseOn(entry, houseNumber);
+    if (house === undefined) {
+      const score = (houseNumber === undefined ? prominence * WEIGHT.prominence : HOUSE_SCORE.none) - doubt;
+      return { position: positionAt(entryPositions, entry), score, isCategory, label: () => entryLabel[entry]! };
     }
-    const gap = Math.abs(houseNumber[house]! - number);
-    const fit =
-      gap === 0 ? HOUSE_SCORE.exact : Math.max(HOUSE_SCORE.none, HOUSE_SCORE.nextDoor - 0.7 * Math.log10(1 + gap / 10));
-    const score = fit + prominence * WEIGHT.prominenceOfAddress;
-    return { entry, house, position: positionAt(housePositions, house), score };
+    const gap = Math.abs(this.places.houseNumber[house]! - houseNumber!);
+    const neighbour = Math.max(HOUSE_SCORE.none, HOUSE_SCORE.nextDoor - 0.7 * Math.log10(1 + gap / 10));
+    const score = (gap === 0 ? HOUSE_SCORE.exact : neighbour) + prominence * WEIGHT.prominenceOfAddress - doubt;
+    return { position: positionAt(housePositions, house), score, label: () => this.addresses.labelOf(house) };
+  }
+
+  private cornerHits(first: Term[], crossing: Term[]): Hit[] {
+    if (crossing.length === 0 || !first.some((term) => isTelling(term) || term.isNumber)) return [];
+    return this.matcher
+      .matches(first, 0)
+      .filter(({ entry }) => entry < this.places.streetCount)
+      .sort((a, b) => a.doubt - b.doubt)
+      .slice(0, MAX_CORNER_STREETS)
+      .flatMap((street) => this.cornersWith(street, crossing));
+  }
+
+  private cornersWith(street: NameMatch, crossing: Term[]): Hit[] {
+    const { corners, entryName, entryProminence } = this.places;
+    return cornersOf(corners, street.entry).flatMap(({ other, position }) => {
+      const doubt = this.matcher.doubtAbout(other, crossing);
+      if (doubt === Infinity) return [];
+      // "Ejido 1234 esquina Soriano" is the house: the corner only says where to look.
+      if (street.houseNumber !== undefined) return this.hitOf({ ...street, doubt: street.doubt + doubt });
+      const name = `${entryName[street.entry]} & ${entryName[other]}`;
+      return {
+        position,
+        score: CORNER_SCORE + entryProminence[other]! * WEIGHT.prominenceOfAddress - street.doubt - doubt,
+        label: () => joinLabel(name, this.addresses.districtAt(position)),
+      };
+    });
   }
 }

@@ -18,6 +18,7 @@ export interface Street {
   middle: Position;
   /** Points spread along it. */
   samples: Position[];
+  wayPoints: Position[];
   houses: House[];
   prominence: number;
 }
@@ -49,8 +50,8 @@ export function streetsOf(shapes: readonly Shape[]): Street[] {
     const street = tags['addr:street'] ?? tags['addr:place'];
     if (!street) continue;
     for (const text of tags['addr:housenumber']?.split(/[;,]/) ?? []) {
-      const number = Number(/\d{1,6}/.exec(text)?.[0]);
-      if (number >= 0) pieces.push({ name: street, shape, house: { text: text.trim(), number, position: middle } });
+      const number = Number(/\d+/.exec(text)?.[0]);
+      if (number < 1e6) pieces.push({ name: street, shape, house: { text: text.trim(), number, position: middle } });
     }
   }
   const bySpelling = groupBy(pieces, (piece) => piece.name);
@@ -93,16 +94,20 @@ function cluster(pieces: Piece[]): Piece[][] {
 function streetOf(pieces: Piece[]): Street {
   const ways = pieces.filter((piece) => !piece.house);
   const outline = ways.length > 0 ? ways : pieces;
-  const { name } = outline[0]!;
+  const [name] = lowest(
+    groupBy(outline, (piece) => piece.name),
+    ([, same]) => -same.length,
+  )!;
   const points = outline.flatMap(pointsOf);
   const centre = middleOf(points);
   const km = ways.reduce((sum, { shape }) => sum + lineMetres(shape.line!), 0) / 1000;
-  const isMain = ways.some(({ shape }) => /^(trunk|primary|secondary)$/.test(shape.tags.highway!));
+  const isMain = ways.some(({ shape }) => /^(trunk|primary|secondary|pedestrian)$/.test(shape.tags.highway!));
   return {
     name,
     names: [...new Set([name, ...ways.flatMap(({ shape }) => namesOf(shape.tags))])],
     middle: lowest(points, (point) => metresBetween(point, centre))!,
     samples: [...new Map(pieces.flatMap(pointsOf).map((point) => [cellOf(point), point])).values()],
+    wayPoints: ways.flatMap(pointsOf),
     houses: pieces.flatMap(({ house }) => house ?? []).sort((a, b) => a.number - b.number),
     prominence: 0.4 + Math.min(0.7, 0.3 * Math.log2(1 + km)) + (isMain ? 0.5 : 0),
   };

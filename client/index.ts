@@ -1,3 +1,5 @@
+import './store/backgroundTask';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

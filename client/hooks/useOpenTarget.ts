@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { MessageTarget } from '@/store/toast';
+import type { MessageTarget } from '@/lib/pushService';
 
 export function useOpenTarget(): (target: MessageTarget) => void {
   const navigation = useNavigation();

@@ -5,11 +5,13 @@ import { toastShown } from '@/store/toast';
 
 import { useAppDispatch } from './useStore';
 
-export function useShareText(): (message: string) => Promise<void> {
+/** `onFailure` takes the place of the toast that says so. */
+export function useShareText(onFailure?: (message: string) => void): (message: string) => Promise<void> {
   const dispatch = useAppDispatch();
   const { t } = useTranslation();
   return async (message) => {
     const outcome = await shareText(message).catch(() => 'failed' as const);
-    if (outcome !== 'shared') dispatch(toastShown({ title: t(`common.${outcome}`) }));
+    if (outcome === 'failed' && onFailure) onFailure(message);
+    else if (outcome !== 'shared') dispatch(toastShown({ title: t(`common.${outcome}`) }));
   };
 }

@@ -3,6 +3,7 @@ import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
 import { catalogueSlice } from './catalogue';
 import { connectionSlice } from './connection';
+import { deviceSlice } from './device';
 import { draftSlice } from './draft';
 import { pendingBookingSlice } from './pendingBooking';
 import { profileSlice } from './profile';
@@ -10,6 +11,7 @@ import { sessionSlice, signedIn, signedOut } from './session';
 import { settingsSlice } from './settings';
 import { ticketsSlice } from './tickets';
 import { toastSlice } from './toast';
+import { trackingSlice } from './tracking';
 import { tripsSlice } from './trips';
 import { whereaboutsSlice } from './whereabouts';
 
@@ -17,6 +19,7 @@ const slices = combineSlices(
   api,
   catalogueSlice,
   connectionSlice,
+  deviceSlice,
   draftSlice,
   pendingBookingSlice,
   profileSlice,
@@ -24,6 +27,7 @@ const slices = combineSlices(
   settingsSlice,
   ticketsSlice,
   toastSlice,
+  trackingSlice,
   tripsSlice,
   whereaboutsSlice,
 );
@@ -33,6 +37,7 @@ export type RootState = ReturnType<typeof slices>;
 // prettier-ignore
 export const PERSISTED: (keyof RootState)[] = [
   'catalogue',
+  'device',
   'draft',
   'pendingBooking',
   'profile',
@@ -42,7 +47,7 @@ export const PERSISTED: (keyof RootState)[] = [
 ];
 
 /** Everything else is the passenger's, and goes when they do. The query cache is reset by its own action. */
-const OF_THE_DEVICE: (keyof RootState)[] = ['api', 'catalogue', 'connection', 'settings'];
+const OF_THE_DEVICE: (keyof RootState)[] = ['api', 'catalogue', 'connection', 'device', 'settings'];
 
 export const passengerChanged = isAnyOf(signedIn, signedOut);
 

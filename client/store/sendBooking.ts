@@ -7,28 +7,18 @@ import { isLive } from '@shared/tripStatus';
 import type { AppStore } from '.';
 import { api, call } from './api';
 import { bookingSent, bookingSettled } from './pendingBooking';
-import { keepingTrips } from './tripQueries';
+import { keepingTrips, UNTRACKED } from './tripQueries';
+import { readOpenTrips } from './tripSync';
 
-type ActiveTrip = { trip: Trip | null };
-
-const { book, findBooked } = api.injectEndpoints({
+const { book } = api.injectEndpoints({
   endpoints: (build) => ({
     book: build.mutation<Trip, { key: string; booking: Booking }>({
       queryFn: keepingTrips(({ key, booking }) =>
         call(tripsApi.book, { body: booking, headers: { 'Idempotency-Key': key } }),
       ),
     }),
-    // A mutation, so that it never shares the answer to a question asked before the booking was sent.
-    findBooked: build.mutation<ActiveTrip, void>({
-      queryFn: keepingTrips<void, ActiveTrip>(
-        () => call(tripsApi.active, {}),
-        ({ trip }) => (trip ? [trip] : []),
-      ),
-    }),
   }),
 }).endpoints;
-
-const UNTRACKED = { track: false };
 
 export type BookingOutcome = { trip: Trip; error?: undefined } | { trip?: undefined; error: unknown };
 
@@ -47,7 +37,7 @@ export async function sendBooking(store: AppStore, booking: Booking): Promise<Bo
 
   const { data: trip, error } = await store.dispatch(book.initiate(attempt, UNTRACKED));
   if (mayHaveBooked(error)) {
-    const found = (await store.dispatch(findBooked.initiate(undefined, UNTRACKED))).data?.trip;
+    const found = (await store.dispatch(readOpenTrips.initiate(undefined, UNTRACKED))).data?.trip;
     return found ? { trip: found } : { error };
   }
 

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** Where a tap on a message leads. */
-export type MessageTarget = { screen: 'TripLive' | 'Payment' | 'Receipt'; tripId: string } | { screen: 'Contact' };
+import type { MessageTarget } from '@/lib/pushService';
 
 export interface Toast {
   title: string;

@@ -10,6 +10,9 @@ import { tripsReceived } from './trips';
 type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined };
 type Send = (apiCall: ApiCall) => Outcome<unknown> | PromiseLike<Outcome<unknown>>;
 
+/** For a mutation whose caller awaits its outcome, so that the query cache need not keep it. */
+export const UNTRACKED = { track: false };
+
 /** A `queryFn` for a call that answers with trips: they are in the store before its caller goes on. */
 export function keepingTrips<Arg, Answer = Trip>(
   toCall: (arg: Arg) => ApiCall,

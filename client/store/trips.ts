@@ -17,14 +17,36 @@ export const tripsSlice = createSlice({
         if (trip.version > (trips[trip.id]?.version ?? -1)) trips[trip.id] = trip;
       }
     },
+    tripForgotten(trips, { payload }: PayloadAction<string>) {
+      delete trips[payload];
+    },
   },
 });
 
-export const { tripsReceived } = tripsSlice.actions;
+export const { tripsReceived, tripForgotten } = tripsSlice.actions;
 
-export const selectTripsNewestFirst = createSelector(tripsSlice.selectSlice, (trips): Trip[] =>
-  Object.values(trips).sort((left, right) => (left.requestedAt + left.id < right.requestedAt + right.id ? 1 : -1)),
-);
+function newestFirst(trips: TripsById): Trip[] {
+  return Object.values(trips).sort((left, right) =>
+    left.requestedAt + left.id < right.requestedAt + right.id ? 1 : -1,
+  );
+}
+
+/** The cache is one stored value, which Android cannot read back beyond about 2 MB. */
+const MOST_SAVED = { trips: 200, characters: 1_000_000 };
+
+/** The newest trips, as many as the cache has room for. Older ones stay in memory, for History to page through. */
+export function tripsWorthSaving(trips: TripsById): TripsById {
+  const saved: TripsById = {};
+  let characters = 0;
+  for (const trip of newestFirst(trips).slice(0, MOST_SAVED.trips)) {
+    characters += JSON.stringify(trip).length;
+    if (characters > MOST_SAVED.characters) break;
+    saved[trip.id] = trip;
+  }
+  return saved;
+}
+
+export const selectTripsNewestFirst = createSelector(tripsSlice.selectSlice, newestFirst);
 
 export const selectLiveTrip = createSelector(
   selectTripsNewestFirst,

@@ -9,10 +9,10 @@ import { blocksBooking } from '@shared/tripRules';
 import { isLive } from '@shared/tripStatus';
 
 import type { Db } from '../../db/database';
-import { users } from '../../db/schema/accounts';
 import { taxiTypes } from '../../db/schema/fleet';
 import { tripIsLive, tripIsOwed, trips } from '../../db/schema/trips';
-import { found, unauthorized } from '../../refusal';
+import { found } from '../../refusal';
+import { lockUser } from '../accounts/lockUser';
 import type { Context } from '../context';
 import type { Dispatcher } from '../dispatch/dispatcher';
 import { unknownTaxiType } from '../fleet/taxiTypes';
@@ -23,17 +23,6 @@ import { lockTrip } from './tripStore';
 
 export interface Bookings {
   book(passengerId: string, booking: Booking, idempotencyKey: string | undefined): Promise<Trip>;
-}
-
-/** Makes one passenger's bookings, and the deletion of their account, take turns. */
-async function lockPassenger(transaction: Db, id: string): Promise<void> {
-  const [user] = await transaction
-    .select({ name: users.name, deletedAt: users.deletedAt })
-    .from(users)
-    .where(eq(users.id, id))
-    .for('no key update');
-  if (!user || user.deletedAt) throw unauthorized();
-  if (!user.name) throw nameRequired();
 }
 
 async function findRetried(
@@ -72,7 +61,8 @@ export function createBookings(context: Context, dispatcher: Dispatcher, reader:
     booking: Booking,
     idempotencyKey?: string,
   ): Promise<string> {
-    await lockPassenger(transaction, passengerId);
+    const { name } = await lockUser(transaction, passengerId);
+    if (!name) throw nameRequired();
     const bookingHash = hash('sha256', JSON.stringify(booking), 'base64url');
     const retried = idempotencyKey && (await findRetried(transaction, passengerId, idempotencyKey, bookingHash));
     if (retried) return retried;

@@ -39,6 +39,14 @@ const event = fc.oneof(
 );
 type Event = typeof event extends fc.Arbitrary<infer Value> ? Value : never;
 
+/** Random orders seldom get as far as a fee, so this one is always played. */
+const LATE_CANCELLATION: Event[] = [
+  { kind: 'book', who: 0, roundTrip: false },
+  { kind: 'carry on', who: 0 },
+  { kind: 'wait', seconds: 121 },
+  { kind: 'cancel', who: 0 },
+];
+
 interface World {
   journey: ReturnType<typeof remoteJourney>;
   passengers: Passenger[];
@@ -137,7 +145,7 @@ it("random orders of passenger, driver and clock events keep the spec's rules", 
     }
     for (const trip of world.trips.flat()) endings.add(`${trip.cancelledBy ?? trip.status} ${trip.cancelFee}`);
   });
-  await fc.assert(property, { seed: 3, numRuns: 6, endOnFailure: true });
+  await fc.assert(property, { seed: 3, numRuns: 7, examples: [[LATE_CANCELLATION]], endOnFailure: true });
   expect([...endings]).toEqual(
     expect.arrayContaining(['completed 0.00', 'no_driver 0.00', 'passenger 0.00', 'passenger 3.00', 'system 0.00']),
   );

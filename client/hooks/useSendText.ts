@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { describeProblem, isUnanswered } from '@/lib/failure';
+import { describeProblem, repeatIfUnanswered } from '@/lib/failure';
 
 import { useIsOnline } from './useStore';
 
@@ -31,8 +31,7 @@ export function useSendText(
     setHasTried(true);
     if (problem) return;
     setOutcome({ busy: true });
-    const first = await send(text);
-    const { error } = isUnanswered(first.error) ? await send(text) : first;
+    const { error } = await repeatIfUnanswered(() => send(text));
     setOutcome({ busy: false, failure: error });
     if (error) return;
     setText((current) => (current === text ? '' : current));

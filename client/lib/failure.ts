@@ -4,8 +4,9 @@ import type { z } from 'zod';
 import type { RefusalBody } from '@shared/contract/fields';
 import { isInputProblem } from '@shared/inputProblems';
 
-/** Why a call failed: the API refused it, or gave no answer. A write with no answer may still have happened. */
-export type Failure = ({ kind: 'refused'; status: number } & RefusalBody) | { kind: 'unanswered' };
+/** The API refused a call, gave no answer, or its caller signed out. A write with no answer may still have happened. */
+export type Failure =
+  ({ kind: 'refused'; status: number } & RefusalBody) | { kind: 'unanswered' } | { kind: 'abandoned' };
 
 /** The refusal behind any error that a query or mutation gave, if it was one. */
 export function refusalIn(error: unknown): Extract<Failure, { kind: 'refused' }> | null {
@@ -15,6 +16,14 @@ export function refusalIn(error: unknown): Extract<Failure, { kind: 'refused' }>
 
 export function isUnanswered(error: unknown): boolean {
   return (error as Failure | undefined)?.kind === 'unanswered';
+}
+
+/** For a write that is safe to repeat: after a lost answer, sending again is how the server is asked. */
+export async function repeatIfUnanswered<Result extends { error?: unknown }>(
+  send: () => Promise<Result>,
+): Promise<Result> {
+  const first = await send();
+  return isUnanswered(first.error) ? send() : first;
 }
 
 export function describeFailure(error: unknown, t: TFunction): string {

@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type Routes = {
   SignIn: undefined;
+  Country: undefined;
   Otp: undefined;
   ProfileSetup: undefined;
 

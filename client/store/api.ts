@@ -25,6 +25,8 @@ export function call<E extends Endpoint>(endpoint: E, request: RequestOf<E> & Ap
 type KnownState = Parameters<typeof selectToken>[0] & Parameters<typeof selectIsOnline>[0];
 
 const UNANSWERED = { error: { kind: 'unanswered' } } as const;
+/** Unlike an unanswered call it is never sent again, which would be in the next person's name. */
+const ABANDONED = { error: { kind: 'abandoned' } } as const;
 
 const baseQuery: BaseQueryFn<ApiCall, unknown, Failure> = async ({ endpoint, request }, { dispatch, getState }) => {
   const state = (): KnownState => getState() as KnownState;
@@ -48,7 +50,8 @@ const baseQuery: BaseQueryFn<ApiCall, unknown, Failure> = async ({ endpoint, req
   const answered = result !== null;
   if (answered !== selectIsOnline(state())) dispatch(connectionChanged(answered));
   // An answer meant for someone who has since signed out must not reach the next person's store.
-  if (!result || (endpoint.role !== 'anyone' && token !== selectToken(state()))) return UNANSWERED;
+  if (endpoint.role !== 'anyone' && token !== selectToken(state())) return ABANDONED;
+  if (!result) return UNANSWERED;
   if ('error' in result && result.error.status === 401 && token) dispatch(signedOut());
   return result;
 };

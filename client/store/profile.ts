@@ -11,15 +11,23 @@ export const profileApi = api.injectEndpoints({
     updateProfile: build.mutation<User, RequestOf<typeof accountsApi.updateProfile>['body']>({
       query: (body) => call(accountsApi.updateProfile, { body }),
     }),
+    /** Null removes the photo. */
+    setPhoto: build.mutation<User, Blob | null>({
+      query: (upload) => (upload ? call(accountsApi.setPhoto, { upload }) : call(accountsApi.removePhoto, {})),
+    }),
+    deleteAccount: build.mutation<null, void>({ query: () => call(accountsApi.deleteAccount, {}) }),
   }),
 });
 
-const { profile, updateProfile } = profileApi.endpoints;
+const { profile, updateProfile, setPhoto } = profileApi.endpoints;
 
 export const profileSlice = createSlice({
   name: 'profile',
   initialState: null as User | null,
   reducers: {},
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(profile.matchFulfilled, updateProfile.matchFulfilled), (_user, { payload }) => payload),
+    builder.addMatcher(
+      isAnyOf(profile.matchFulfilled, updateProfile.matchFulfilled, setPhoto.matchFulfilled),
+      (user, { payload }) => (user?.id === payload.id && user.version > payload.version ? user : payload),
+    ),
 });

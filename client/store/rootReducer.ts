@@ -9,6 +9,7 @@ import { pendingBookingSlice } from './pendingBooking';
 import { profileSlice } from './profile';
 import { sessionSlice, signedIn, signedOut } from './session';
 import { settingsSlice } from './settings';
+import { signInSlice } from './signIn';
 import { ticketsSlice } from './tickets';
 import { toastSlice } from './toast';
 import { trackingSlice } from './tracking';
@@ -25,6 +26,7 @@ const slices = combineSlices(
   profileSlice,
   sessionSlice,
   settingsSlice,
+  signInSlice,
   ticketsSlice,
   toastSlice,
   trackingSlice,
@@ -42,12 +44,13 @@ export const PERSISTED: (keyof RootState)[] = [
   'pendingBooking',
   'profile',
   'settings',
+  'signIn',
   'tickets',
   'trips',
 ];
 
 /** Everything else is the passenger's, and goes when they do. The query cache is reset by its own action. */
-const OF_THE_DEVICE: (keyof RootState)[] = ['api', 'catalogue', 'connection', 'device', 'settings'];
+const OF_THE_DEVICE: (keyof RootState)[] = ['api', 'catalogue', 'connection', 'device', 'settings', 'signIn'];
 
 export const passengerChanged = isAnyOf(signedIn, signedOut);
 

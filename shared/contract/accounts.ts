@@ -52,6 +52,7 @@ export const profileChanges = z
 export type ProfileChanges = z.output<typeof profileChanges>;
 
 const session = z.object({ token: z.string(), isNewUser: z.boolean() });
+export type Session = z.output<typeof session>;
 
 export const accountsApi = {
   requestCode: endpoint({
@@ -95,6 +96,13 @@ export const accountsApi = {
     role: 'passenger',
     summary: 'Replace the profile photo',
     upload: 'image/*',
+    response: user,
+  }),
+  removePhoto: endpoint({
+    method: 'DELETE',
+    path: '/me/photo',
+    role: 'passenger',
+    summary: 'Remove the profile photo',
     response: user,
   }),
   getPhoto: endpoint({

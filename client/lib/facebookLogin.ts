@@ -1,0 +1,26 @@
+import { AuthRequest, makeRedirectUri, ResponseType } from 'expo-auth-session';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import type { Config } from '@shared/contract/service';
+
+// In a browser, Facebook sends its popup back to this app, which then hands the answer to the window that opened it.
+maybeCompleteAuthSession();
+
+/** Gives an access token, or null if the person backed out. Call it straight from a tap, or a browser blocks it. */
+export async function askFacebook(
+  { appId, dialogUrl }: NonNullable<Config['facebookLogin']>,
+  isDemo: boolean,
+): Promise<string | null> {
+  const request = new AuthRequest({
+    clientId: appId,
+    // The only app address that the real Facebook returns to.
+    redirectUri: makeRedirectUri({ path: 'app/facebook', native: isDemo ? undefined : `fb${appId}://authorize` }),
+    responseType: ResponseType.Token,
+    scopes: ['public_profile'],
+    usePKCE: false,
+  });
+  const result = await request.promptAsync({ authorizationEndpoint: dialogUrl });
+  // An answer with somebody else's `state` is also an error.
+  if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error;
+  return result.type === 'success' ? (result.authentication?.accessToken ?? null) : null;
+}

@@ -5,10 +5,9 @@ import { RatingForm } from '@/components/feedback/RatingForm';
 import { EmptyState, NotLoaded } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
 import { useTrip } from '@/hooks/useTrip';
-import { serverNow } from '@/lib/serverTime';
+import { canRate } from '@/lib/canRate';
 import type { ScreenProps } from '@/navigation/routes';
 import { RULES } from '@shared/rules';
-import { isRatingOpen } from '@shared/tripRules';
 
 export function RatingScreen({ route, navigation }: ScreenProps<'Rating'>): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export function RatingScreen({ route, navigation }: ScreenProps<'Rating'>): Reac
           hint={t('feedback.rating.doneHint')}
         />
       );
-    if (trip.completedAt && isRatingOpen(new Date(trip.completedAt), new Date(serverNow()))) {
+    if (canRate(trip)) {
       return <RatingForm trip={trip} onRated={toReceipt} />;
     }
     return (

@@ -27,13 +27,16 @@ export function PageFrame({ children }: { children: ReactNode }): ReactElement {
 interface PageProps extends HeroProps {
   /** Set on a tab's screen, to keep its end clear of the tab bar. */
   inTabs?: boolean;
+  /** Stays in view below the scrolling children. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen: a hero, then its children evenly spaced. */
-export function Page({ inTabs, children, ...hero }: PageProps): ReactElement {
+export function Page({ inTabs, footer, children, ...hero }: PageProps): ReactElement {
   const tabBarSpace = useTabBarSpace();
   const { bottom } = useSafeAreaInsets();
+  const borderColor = usePalette().border;
   return (
     <PageFrame>
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -42,8 +45,12 @@ export function Page({ inTabs, children, ...hero }: PageProps): ReactElement {
           {children}
         </Appear>
       </ScrollView>
+      {footer ? <View style={[styles.footer, { borderColor, paddingBottom: bottom + SPACE.sm }]}>{footer}</View> : null}
     </PageFrame>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACE.lg, gap: SPACE.lg } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.lg, gap: SPACE.lg },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.sm, borderTopWidth: 1 },
+});

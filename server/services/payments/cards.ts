@@ -2,6 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 import type { CheckoutReport } from '@shared/contract/checkoutProvider';
 import { paymentsApi, type ReturnTrail } from '@shared/contract/payments';
+import { isFareDue } from '@shared/tripRules';
 
 import { addSeconds } from '../../clock';
 import { checkoutIsOpen, type CheckoutRow, checkouts } from '../../db/schema/payments';
@@ -11,7 +12,7 @@ import type { Context } from '../context';
 import { cashOnly } from '../trips/refusals';
 import { lockTrip, updateTrip } from '../trips/tripStore';
 import { FOLLOW_UP_SEC } from './followUps';
-import { isFareDue, isForAmount, readCheckout, recordReport } from './ledger';
+import { isForAmount, NOT_YET_PAID, readCheckout, recordReport } from './ledger';
 import { badSignature, notPayable, providerDown, wrongAmount } from './refusals';
 
 export interface Cards {
@@ -37,7 +38,7 @@ export function createCards({ db, clock, logger, publicUrl, checkout: provider }
         .values({ tripId: trip.id, amount: trip.amountDue, currency: trip.currency, ...times })
         .onConflictDoUpdate({ target: checkouts.tripId, targetWhere: checkoutIsOpen, set: times })
         .returning();
-      if (trip.paymentStatus === 'failed') await updateTrip(transaction, trip.id, { paymentStatus: 'pending' });
+      if (trip.paymentStatus === 'failed') await updateTrip(transaction, trip.id, NOT_YET_PAID);
       return { trip, checkout: found(checkout) };
     });
   }
@@ -49,7 +50,7 @@ export function createCards({ db, clock, logger, publicUrl, checkout: provider }
       return await found(provider).open(id, {
         amount,
         currency,
-        description: `${trip.pickup.label} → ${trip.drop.label}`,
+        description: `${trip.pickup.label} – ${trip.drop.label}`,
         language: trail.language,
         returnUrl: `${publicUrl}${returnPath}?${new URLSearchParams(trail)}`,
       });

@@ -1,6 +1,7 @@
 import type { DriverTrip } from '@shared/contract/driving';
 import type { Trip } from '@shared/contract/trips';
 import { isCharge, NO_CHARGE } from '@shared/fare';
+import { isFareDue } from '@shared/tripRules';
 import { isLive } from '@shared/tripStatus';
 
 import type { TripRow } from '../../db/schema/trips';
@@ -9,7 +10,7 @@ import type { TripChanges } from '../trips/endings';
 import { lockTrip, type TripOwner, updateTrip } from '../trips/tripStore';
 import { readTrip, toDriverTrip } from '../trips/tripViews';
 import type { FollowUps } from './followUps';
-import { isFareDue, withdrawCheckout } from './ledger';
+import { NOT_YET_PAID, withdrawCheckout } from './ledger';
 import { notPayable, paidByCard } from './refusals';
 
 /** Repeating any of these changes nothing, so a lost answer can be retried. */
@@ -20,7 +21,12 @@ export interface Cash {
   settle(tripId: string): Promise<Trip>;
 }
 
-const COLLECTED: TripChanges = { paymentMethod: 'cash', paymentStatus: 'cash_collected', amountDue: NO_CHARGE };
+const COLLECTED: TripChanges = {
+  paymentMethod: 'cash',
+  paymentStatus: 'cash_collected',
+  paymentRef: null,
+  amountDue: NO_CHARGE,
+};
 
 export function createCash({ db, clock }: Context, followUps: FollowUps): Cash {
   /** Makes the changes, if any, and then voids the trip's checkout. A provider that is down stops neither. */
@@ -47,7 +53,7 @@ export function createCash({ db, clock }: Context, followUps: FollowUps): Cash {
       const { id } = await change(tripId, { passengerId }, (trip) => {
         if (!isLive(trip.status) && !isFareDue(trip)) throw notPayable(trip);
         if (trip.paymentMethod === 'cash' && trip.paymentStatus === 'pending') return null;
-        return { paymentMethod: 'cash', paymentStatus: 'pending' };
+        return { paymentMethod: 'cash', ...NOT_YET_PAID };
       });
       return readTrip(db, id);
     },

@@ -1,7 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { CheckoutReport } from '@shared/contract/checkoutProvider';
-import { compareMoney, isCharge, NO_CHARGE } from '@shared/fare';
+import { compareMoney, NO_CHARGE } from '@shared/fare';
+import { isFareDue } from '@shared/tripRules';
 
 import type { Db } from '../../db/database';
 import { checkoutIsOpen, type CheckoutRow, checkouts, type CheckoutStatus } from '../../db/schema/payments';
@@ -12,10 +13,10 @@ import { lockTrip, updateTrip } from '../trips/tripStore';
 
 // A trip's lock also guards its checkouts: whatever changes either one holds it.
 
+export const NOT_YET_PAID = { paymentStatus: 'pending', paymentRef: null } as const;
+
 const UNFINISHED: readonly CheckoutStatus[] = ['open', 'voiding', 'refunding'];
 const CHARGED: readonly CheckoutStatus[] = ['paid', 'refunding', 'refunded'];
-
-export const isFareDue = (trip: TripRow): boolean => trip.status === 'completed' && isCharge(trip.amountDue);
 
 export const isForAmount = (checkout: CheckoutRow, report: CheckoutReport): boolean =>
   checkout.currency === report.currency && compareMoney(checkout.amount, report.amount) === 0;
@@ -63,16 +64,17 @@ export function recordReport(db: Db, tripId: string, report: CheckoutReport, now
 
     const changes = { ...movedTo(status, now), chargeId: report.chargeId ?? checkout.chargeId };
     await transaction.update(checkouts).set(changes).where(eq(checkouts.id, checkout.id));
+    const paymentRef = changes.chargeId ?? checkout.id;
     if (status === 'paid') {
       await withdrawCheckout(transaction, trip.id, now);
       await updateTrip(transaction, trip.id, {
         paymentMethod: 'card',
         paymentStatus: 'paid',
-        paymentRef: changes.chargeId ?? checkout.id,
+        paymentRef,
         amountDue: NO_CHARGE,
       });
     } else if (checkout.status === 'open' && status !== 'voided') {
-      await updateTrip(transaction, trip.id, { paymentStatus: 'failed' });
+      await updateTrip(transaction, trip.id, { paymentStatus: 'failed', paymentRef });
     }
     return { ...checkout, ...changes };
   });

@@ -9,9 +9,9 @@ import { useAppDispatch, useAppSelector } from './useStore';
 const READ_EVERY_MS = 15_000;
 
 /** Where the passenger is. Readings go on only while the screen shows, and notice a permission granted later. */
-export function useWhereabouts(): Whereabouts {
+export function useWhereabouts(isWanted = true): Whereabouts {
   const dispatch = useAppDispatch();
-  const isShown = useIsShown();
+  const isShown = useIsShown() && isWanted;
   useConfig();
 
   useEffect(() => {

@@ -14,22 +14,35 @@ export function targetOf(trip: Trip): Extract<MessageTarget, { tripId: string }>
   return { screen: trip.status === 'completed' ? afterRide : 'TripLive', tripId: trip.id };
 }
 
+function nameTaxi({ driver }: Trip): string {
+  return driver ? `${driver.vehicleModel} · ${driver.plate}` : '';
+}
+
+export function shareMessage(trip: Trip, url: string, t: TFunction, format: Format): string {
+  const lines = [
+    t('trip.share.status', { status: t(`common.status.${trip.status}`) }),
+    nameTaxi(trip),
+    trip.etaMin && t('trip.eta', { minutes: format.minutes(trip.etaMin) }),
+    t('trip.share.link', { url }),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
 type Wording = Omit<PushMessage, 'target'>;
 
 function wordStatus(trip: Trip, t: TFunction, format: Format): Wording | null {
-  const taxi = `${trip.driver?.vehicleModel} · ${trip.driver?.plate}`;
   switch (trip.status) {
     case 'accepted':
-      return { title: t('trip.message.accepted'), body: taxi };
+      return { title: t('trip.message.accepted'), body: nameTaxi(trip) };
     case 'arriving':
-      return { title: t('trip.message.arrived'), body: taxi };
+      return { title: t('trip.message.arrived'), body: nameTaxi(trip) };
     case 'completed': {
       const fare = format.money(trip.finalFare ?? trip.estFare, trip.currency);
       const body = t(blocksBooking(trip) ? 'trip.message.payByCard' : 'trip.message.fare', { fare });
       return { title: t('trip.message.completed'), body };
     }
     case 'no_driver':
-      return { title: t('trip.message.noDriver'), body: t('trip.message.noDriverHint') };
+      return { title: t('trip.message.noDriver'), body: t('trip.ended.notCharged') };
     case 'cancelled':
       if (trip.cancelledBy === 'passenger') return null;
       return { title: t('trip.message.cancelled'), body: describeCancelReason(trip, t) };

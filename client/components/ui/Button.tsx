@@ -11,7 +11,7 @@ import { layout } from './layout';
 import { Tappable, type TappableProps } from './Tappable';
 import { Txt } from './Txt';
 
-const INKS = { primary: 'onBrand', secondary: 'accent', danger: 'danger', plain: 'accent' } as const;
+const INKS = { primary: 'onBrand', secondary: 'accent', quiet: 'text', danger: 'danger', plain: 'accent' } as const;
 
 export interface ButtonProps extends Pick<TappableProps, 'onPress' | 'style' | 'testID' | 'aria-label'> {
   label: string;
@@ -37,7 +37,12 @@ export function Button({ label, variant = 'primary', icon, disabled, busy, ...ta
       </Txt>
     </>
   );
-  const grounds = { secondary: colors.accentTint, danger: colors.dangerTint, plain: 'transparent' };
+  const grounds = {
+    secondary: colors.accentTint,
+    quiet: colors.mutedTint,
+    danger: colors.dangerTint,
+    plain: 'transparent',
+  };
 
   return (
     <Tappable

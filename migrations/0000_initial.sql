@@ -94,6 +94,18 @@ CREATE TABLE "taxi_types" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"purpose" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "request_counts" (
+	"minute_ends_at" timestamp (3) with time zone NOT NULL,
+	"key_hash" text NOT NULL,
+	"total" integer NOT NULL,
+	CONSTRAINT "request_counts_minute_ends_at_key_hash_pk" PRIMARY KEY("minute_ends_at","key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "checkouts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"trip_id" uuid NOT NULL,

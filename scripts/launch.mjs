@@ -9,15 +9,19 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
 const COMMANDS = {
   start: 'scripts/commands/start.ts',
-  server: 'server/main.ts',
+  server: 'scripts/commands/server.ts',
   phone: 'scripts/commands/phone.ts',
   test: 'scripts/commands/test.ts',
-  bench: 'bench/run.ts',
+  bench: 'scripts/commands/bench.ts',
   export: 'scripts/commands/export.ts',
   openapi: 'scripts/commands/openapi.ts',
   'build-web': 'scripts/commands/buildWeb.ts',
-  'prepare-city': 'scripts/commands/prepareCity.ts',
+  prepare: 'scripts/commands/buildWeb.ts',
 };
+
+/** A copy that npm installed has only these, ready bundled, and came with its packages. */
+const SHIPPED_COMMANDS = ['start', 'server'];
+const IS_CLONE = existsSync(path.join(ROOT, 'scripts/commands'));
 
 function fail(message) {
   console.error(message);
@@ -26,9 +30,7 @@ function fail(message) {
 
 const packagesIn = (lockfile) => JSON.parse(readFileSync(path.join(ROOT, lockfile), 'utf8')).packages;
 
-/** Only a clone has a lockfile. A copy that npm installed came with its packages. */
 function packagesAreMissing(needsTools) {
-  if (!existsSync(path.join(ROOT, 'package-lock.json'))) return false;
   if (!existsSync(path.join(ROOT, 'node_modules/.package-lock.json'))) return true;
   const installed = packagesIn('node_modules/.package-lock.json');
   return Object.entries(packagesIn('package-lock.json')).some(
@@ -45,10 +47,12 @@ function install() {
   }
 }
 
+const bundleOf = (command) => path.join(ROOT, 'build', `${command}.mjs`);
+
 /** One file loads faster than hundreds, and needs no path aliases. It is rewritten only when it has changed. */
 async function bundle(command) {
   const { build } = await import('esbuild');
-  const outfile = path.join(ROOT, 'build', `${command}.mjs`);
+  const outfile = bundleOf(command);
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
     entryPoints: [COMMANDS[command]],
@@ -68,14 +72,31 @@ async function bundle(command) {
     writeFileSync(`${outfile}.${process.pid}`, text);
     renameSync(`${outfile}.${process.pid}`, outfile);
   }
-  return outfile;
 }
 
 const [major, minor] = process.versions.node.split('.').map(Number);
 if (major < 20 || (major === 20 && minor < 19)) fail(`Node 20.19 or later is needed; this is ${process.version}.`);
 
 const [command = 'start'] = process.argv.splice(2, 1);
-if (!Object.hasOwn(COMMANDS, command)) fail(`The commands are: ${Object.keys(COMMANDS).join(', ')}.`);
+const commands = IS_CLONE ? Object.keys(COMMANDS) : SHIPPED_COMMANDS;
+if (!commands.includes(command)) fail(`The commands are: ${commands.join(', ')}. See docs/running.md.`);
 
-if (packagesAreMissing(command !== 'server' && command !== 'prepare-city')) install();
-await import(pathToFileURL(await bundle(command)).href);
+if (command === 'prepare') {
+  // npm runs this before it packs the project or installs it from git, but also after a plain install in a clone.
+  const isOwnProject = path.relative(process.env.npm_config_local_prefix ?? ROOT, ROOT) === '';
+  if (isOwnProject && !['pack', 'publish'].includes(process.env.npm_command)) process.exit();
+}
+
+if (IS_CLONE) {
+  if (packagesAreMissing(command !== 'server')) install();
+  await Promise.all([command, ...(command === 'prepare' ? SHIPPED_COMMANDS : [])].map(bundle));
+  await (await import('esbuild')).stop();
+}
+
+if ([command, 'npx'].includes(process.env.npm_lifecycle_event)) {
+  // npm passes a SIGTERM to the shell between us, which ends without passing it on.
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 200).unref();
+}
+
+await import(pathToFileURL(bundleOf(command)).href);

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { PACKAGE_ROOT } from '../../server/paths';
 
 const PROGRAMS = {
-  launch: 'scripts/launch.mjs',
+  tsx: 'node_modules/tsx/dist/cli.mjs',
   expo: 'node_modules/expo/bin/cli',
   vitest: 'node_modules/vitest/vitest.mjs',
   jest: 'node_modules/jest/bin/jest.js',

@@ -8,6 +8,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { lock } from 'proper-lockfile';
 
 import { PACKAGE_ROOT, WEB_ROOT } from '../../server/paths';
+import { StartupError } from '../../server/startupError';
 import { expoExport } from './expoExport';
 
 const INPUTS = [
@@ -50,6 +51,11 @@ async function precompress(file: string): Promise<void> {
 
 /** Builds aside and swaps at the end, so that an interrupted build is never served. */
 async function build(inputs: string): Promise<void> {
+  if (!existsSync(path.join(PACKAGE_ROOT, 'node_modules/expo'))) {
+    throw new StartupError(
+      'The browser build needs the development packages. Run `npm ci --include=dev`, or set WEB=off.',
+    );
+  }
   console.log('Building the app for the browser. The first build takes a minute or two.');
   const draft = `${WEB_ROOT}-draft`;
   await expoExport('web', draft);
@@ -66,7 +72,7 @@ async function build(inputs: string): Promise<void> {
 
 /** Brings `dist/web` up to date. An installed copy has the build and not its sources, and is left as it is. */
 export async function ensureWebBuild(): Promise<void> {
-  if (!existsSync(path.join(PACKAGE_ROOT, 'client'))) return;
+  if (!existsSync(path.join(PACKAGE_ROOT, 'app.config.ts'))) return;
   const inputs = await hashInputs();
   if (await isBuiltFrom(inputs)) return;
 

@@ -1,7 +1,8 @@
 import type { ErrorRequestHandler } from 'express';
 
+import { isOutage } from '../db/postgres';
 import type { Logger } from '../logger';
-import { Refusal } from '../refusal';
+import { Refusal, unavailable } from '../refusal';
 import { languageOf } from './language';
 
 /** Express and its body parsers report a bad request as an error with a status. */
@@ -27,8 +28,9 @@ const SERVER_ERROR = new Refusal(500, 'server_error', {
 
 export function sendRefusals(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
-    const refusal = error instanceof Refusal ? error : (fromExpress(error) ?? SERVER_ERROR);
-    if (refusal === SERVER_ERROR) logger.error({ error, route: request.route?.path }, 'A request failed');
+    const foreseen = error instanceof Refusal ? error : fromExpress(error);
+    if (!foreseen) logger.error({ error, route: request.route?.path }, 'A request failed');
+    const refusal = foreseen ?? (isOutage(error) ? unavailable() : SERVER_ERROR);
     if (refusal.details.retryAfterSec) response.setHeader('Retry-After', refusal.details.retryAfterSec);
     response
       .status(refusal.status)

@@ -6,8 +6,7 @@ import type { z } from 'zod';
 import type { Endpoint, ParamsOf, ResponseOf } from '@shared/contract/endpoint';
 import { RULES } from '@shared/rules';
 
-import { unauthorized } from '../refusal';
-import type { Identify } from '../services';
+import type { Gate } from './gate';
 import { parseInput } from './parseInput';
 
 export const MAX_BODY_BYTES = 16 * 1024;
@@ -45,11 +44,12 @@ export function route<E extends Endpoint>(
 
 // The endpoint says what its body is, so a missing Content-Type changes nothing.
 const readJson = promisify(express.json({ limit: MAX_BODY_BYTES, type: () => true }));
-const readUpload = promisify(express.raw({ limit: RULES.maxPhotoBytes, type: () => true }));
+const readBytes = promisify(express.raw({ limit: MAX_BODY_BYTES, type: () => true }));
+const readImage = promisify(express.raw({ limit: RULES.maxPhotoBytes, type: () => true }));
 
 async function readBody(endpoint: Endpoint, request: Request, response: Response): Promise<unknown> {
   if (endpoint.upload) {
-    await readUpload(request, response);
+    await (endpoint.upload.startsWith('image/') ? readImage : readBytes)(request, response);
     return request.body ?? Buffer.alloc(0);
   }
   if (!endpoint.body) return undefined;
@@ -63,13 +63,12 @@ function send(endpoint: Endpoint, response: Response, answer: unknown): void {
   else response.json(answer);
 }
 
-export function mountRoutes(app: Express, routes: readonly Route[], identify: Identify): void {
+export function mountRoutes(app: Express, routes: readonly Route[], admit: Gate): void {
   for (const { endpoint, handle } of routes) {
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
     app[method](endpoint.path, async (request, response) => {
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-      const callerId = endpoint.role === 'anyone' ? '' : token ? await identify[endpoint.role](token) : null;
-      if (callerId === null) throw unauthorized();
+      const callerId = await admit(endpoint, token, request);
 
       const query = endpoint.query && parseInput(endpoint.query, request.query);
       const body = await readBody(endpoint, request, response);

@@ -7,6 +7,7 @@ import type { Chore } from './chores';
 import type { Context } from './context';
 import { createPayments, type PaymentServices } from './payments';
 import { createPlaces, type Places } from './places';
+import { createRateLimits, type RateLimits } from './rateLimits';
 import { createRatings, type Ratings } from './ratings';
 import { createStatus, type Status } from './status';
 import { createSupport, type Support } from './support';
@@ -19,6 +20,7 @@ export type Identify = Record<Exclude<Role, 'anyone'>, (token: string) => Promis
 export interface Services extends AccountServices, RideServices, PaymentServices {
   identify: Identify;
   chores: Chore[];
+  rateLimits: RateLimits;
   status: Status;
   ratings: Ratings;
   support: Support;
@@ -29,6 +31,7 @@ export function createServices(context: Context): Services {
   const accounts = createAccounts(context);
   const rides = createRides(context);
   const payments = createPayments(context);
+  const rateLimits = createRateLimits(context);
   const adminHash = Buffer.from(hashToken(context.adminToken));
 
   return {
@@ -37,7 +40,8 @@ export function createServices(context: Context): Services {
       driver: rides.services.drivers.driverIdOf,
       admin: async (token) => (timingSafeEqual(Buffer.from(hashToken(token)), adminHash) ? 'admin' : null),
     },
-    chores: [...rides.chores, ...accounts.chores, ...payments.chores],
+    chores: [...rides.chores, ...accounts.chores, ...payments.chores, rateLimits.chore],
+    rateLimits,
     status: createStatus(context),
     ratings: createRatings(context),
     support: createSupport(context),

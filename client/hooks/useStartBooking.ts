@@ -12,13 +12,13 @@ export function repeatOf({ pickup, drop, taxiTypeId, roundTrip, waitMinutes, pay
 }
 
 /** Opens a new booking, with whatever is already known filled in. */
-export function useStartBooking(): (known?: Partial<Draft>) => void {
+export function useStartBooking(): (known?: Partial<Draft>, first?: 'pickup') => void {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return useCallback(
-    (known = {}) => {
+    (known = {}, first) => {
       dispatch(draftStarted(known));
-      navigation.navigate('Booking');
+      navigation.navigate('Booking', first && { first });
     },
     [dispatch, navigation],
   );

@@ -17,7 +17,8 @@ export type Routes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Profile: undefined;
-  Booking: undefined;
+  /** The drop-off is asked for first, unless this says otherwise. */
+  Booking: { first?: 'pickup' } | undefined;
   TripLive: { tripId: string };
   Payment: { tripId: string };
   Receipt: { tripId: string };

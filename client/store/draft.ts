@@ -2,6 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { PaymentMethod, Place } from '@shared/contract/fields';
 
+export const ENDS = ['pickup', 'drop'] as const;
+export type End = (typeof ENDS)[number];
+
 /** A booking being put together. Null fields take their defaults: here, the first type, the profile's method. */
 export interface Draft {
   pickup: Place | null;

@@ -35,7 +35,8 @@ export function queryNumber(range: z.ZodNumber): z.ZodType<number, string | numb
 
 export const queryFlag = z.enum(['true', 'false']).transform((value) => value === 'true');
 
-export const label = text(1, 200, 'label');
+export const MAX_LABEL_LENGTH = 200;
+export const label = text(1, MAX_LABEL_LENGTH, 'label');
 export const timestamp = z.iso.datetime();
 export const money = z.string().regex(/^\d+\.\d{2}$/);
 

@@ -81,3 +81,5 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: SIZE.input * 2, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });
+
+export const inputStyle = styles.input;

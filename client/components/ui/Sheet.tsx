@@ -13,10 +13,15 @@ import { Handle, panelShape } from './Panel';
 import { RoundButton } from './RoundButton';
 import { Txt } from './Txt';
 
+/** How much of a map stays in view above the tallest sheet. */
+const MAP_KEPT = 120;
+
 interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** In place of the title and the close button. */
+  head?: ReactNode;
   /** Stays in view below the scrolling children. */
   footer?: ReactNode;
   /** Leaves what is behind undimmed, and stays open when that is tapped. */
@@ -30,6 +35,7 @@ export function Sheet({
   visible,
   title,
   onClose,
+  head,
   footer,
   overMap,
   onLayout,
@@ -47,18 +53,23 @@ export function Sheet({
       onClose={onClose}
       customModalProps={{ visible, onRequestClose: onClose, statusBarTranslucent: true, 'aria-label': title }}
       customStyles={{
-        wrapper: { backgroundColor: overMap ? 'transparent' : colors.scrim, paddingTop: insets.top + SPACE.xl },
+        wrapper: {
+          backgroundColor: overMap ? 'transparent' : colors.scrim,
+          paddingTop: insets.top + (overMap ? MAP_KEPT : SPACE.xl),
+        },
         container: [layout.column, panelShape, styles.container, { backgroundColor: colors.surface }],
       }}
     >
       <Appear onLayout={onLayout} style={[layout.shrink, { paddingBottom: insets.bottom + SPACE.md }]}>
         <Handle />
-        <View style={[layout.row, styles.head]}>
-          <Txt variant="title" role="heading" style={layout.fill}>
-            {title}
-          </Txt>
-          <RoundButton icon="x" label={t('common.close')} variant="plain" onPress={onClose} />
-        </View>
+        {head ?? (
+          <View style={[layout.row, styles.head]}>
+            <Txt variant="title" role="heading" style={layout.fill}>
+              {title}
+            </Txt>
+            <RoundButton icon="x" label={t('common.close')} variant="plain" onPress={onClose} />
+          </View>
+        )}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
           {children}
         </ScrollView>

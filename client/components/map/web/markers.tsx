@@ -3,18 +3,14 @@ import { type CSSProperties, type ReactElement, useImperativeHandle, useLayoutEf
 import { createPortal } from 'react-dom';
 import { Image, StyleSheet } from 'react-native';
 
+import { PIN_PICTURES } from '@/components/art/pinPictures';
 import { TAXI_PICTURES } from '@/components/art/taxiPictures';
 import { ZOOM } from '@/constants/mapZoom';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { type LatLng, type Pose, shortestTurn } from '@shared/geo';
 
-import drop from '../../../../assets/pictures/drop.png';
-import me from '../../../../assets/pictures/me.png';
-import pickup from '../../../../assets/pictures/pickup.png';
 import { PIN_ANCHORS, type PinMarkerProps, type TaxiMarkerProps } from '../surfaceProps';
 import { useMap } from './mapContext';
-
-const PIN_PICTURES = { me, pickup, drop };
 
 const BOX: CSSProperties = {
   position: 'absolute',

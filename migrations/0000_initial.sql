@@ -21,6 +21,12 @@ CREATE TABLE "sign_in_codes" (
 	"touched_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sms_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"sent" integer NOT NULL,
+	"reset_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,

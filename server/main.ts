@@ -7,14 +7,19 @@ import type { OnStop } from './lifecycle';
 import { listen } from './listen';
 import { createLogger } from './logger';
 import { httpCheckout } from './providers/checkout';
+import { createFacebook } from './providers/facebook';
 import { createSmsGateway } from './providers/sms';
 import type { Context } from './services/context';
 import type { ProductionSettings } from './settings/production';
 
-function providersFrom(settings: ProductionSettings): Pick<Context, 'sms' | 'checkout'> {
+function providersFrom(settings: ProductionSettings): Pick<Context, 'sms' | 'smsCaps' | 'facebook' | 'checkout'> {
   const { CHECKOUT_URL: url, CHECKOUT_API_KEY: apiKey, CHECKOUT_WEBHOOK_SECRET: webhookSecret } = settings;
+  const { FACEBOOK_APP_ID: appId, FACEBOOK_APP_SECRET: appSecret } = settings;
+  const { SMS_LIMIT_PER_NUMBER: number, SMS_LIMIT_PER_ADDRESS: address, SMS_LIMIT_TOTAL: total } = settings;
   return {
     sms: createSmsGateway(settings.SMS_GATEWAY_URL),
+    smsCaps: { number, address, total },
+    facebook: appId && appSecret ? createFacebook({ appId, appSecret }) : null,
     checkout: url && apiKey && webhookSecret ? httpCheckout({ url, apiKey, webhookSecret }) : null,
   };
 }

@@ -3,6 +3,8 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import type { Config } from '@shared/contract/service';
 
+import { absoluteUrl } from './absoluteUrl';
+
 // In a browser, Facebook sends its popup back to this app, which then hands the answer to the window that opened it.
 maybeCompleteAuthSession();
 
@@ -19,7 +21,7 @@ export async function askFacebook(
     scopes: ['public_profile'],
     usePKCE: false,
   });
-  const result = await request.promptAsync({ authorizationEndpoint: dialogUrl });
+  const result = await request.promptAsync({ authorizationEndpoint: absoluteUrl(dialogUrl) });
   // An answer with somebody else's `state` is also an error.
   if (result.type === 'error' && result.params.error !== 'access_denied') throw result.error;
   return result.type === 'success' ? (result.authentication?.accessToken ?? null) : null;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { DEFAULT_SMS_CAPS } from '../services/accounts/smsCaps';
 import { commonSettings, databaseUrl, publicUrl, requestsPerMinute } from './common';
-import { type Environment, givenIn, readSettings, webAddress } from './fields';
+import { type Environment, givenIn, readSettings, webAddress, wholeNumberUpTo } from './fields';
 
 const ENCRYPTED_OR_LOCAL = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i;
 const HTTPS_RULE = 'must begin with https://, unless it is on this machine';
@@ -25,6 +26,13 @@ const cardSettings = z.object({
     .regex(/^(whsec_)?([a-z\d+/]{4}){8,}([a-z\d+/]{2}==|[a-z\d+/]{3}=)?$/i),
 });
 
+const facebookSettings = z.object({
+  FACEBOOK_APP_ID: z.string("must be the digits of your Facebook app's ID").regex(/^\d+$/),
+  FACEBOOK_APP_SECRET: z.string("must be your Facebook app's secret").regex(/^[!-~]+$/),
+});
+
+const messagesPerHour = wholeNumberUpTo(1_000_000_000);
+
 const productionSettings = commonSettings.extend({
   DATABASE_URL: databaseUrl,
   CITY_FILE: z.string('must be the path of an OpenStreetMap extract (.osm.pbf) of your city'),
@@ -36,12 +44,16 @@ const productionSettings = commonSettings.extend({
     .regex(/^city$/i, 'must be city: straight-line is for the demo only')
     .optional(),
   RATE_LIMIT_PER_ADDRESS: requestsPerMinute.default(12_000),
+  SMS_LIMIT_PER_NUMBER: messagesPerHour.default(DEFAULT_SMS_CAPS.number),
+  SMS_LIMIT_PER_ADDRESS: messagesPerHour.default(DEFAULT_SMS_CAPS.address),
+  SMS_LIMIT_TOTAL: messagesPerHour.default(DEFAULT_SMS_CAPS.total),
   ...cardSettings.partial().shape,
+  ...facebookSettings.partial().shape,
 });
 export type ProductionSettings = z.output<typeof productionSettings>;
 
 /** Each of these is set whole or not at all. */
-const OPTIONAL_GROUPS = [cardSettings];
+const OPTIONAL_GROUPS = [cardSettings, facebookSettings];
 
 export function readProductionSettings(environment: Environment): ProductionSettings {
   const given = givenIn(environment);

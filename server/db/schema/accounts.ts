@@ -56,3 +56,10 @@ export const signInCodes = pgTable(
   },
   (table) => [index().on(table.touchedAt)],
 );
+
+/** Messages sent in the current hour to one number, for one address, or in all. */
+export const smsCounts = pgTable('sms_counts', {
+  key: text().primaryKey(),
+  sent: integer().notNull(),
+  resetAt: time().notNull(),
+});

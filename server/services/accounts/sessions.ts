@@ -5,12 +5,14 @@ import { sessions } from '../../db/schema/accounts';
 import { batchedLookup } from '../batches';
 import type { Context } from '../context';
 import { hashToken, newToken } from '../tokens';
+import { changeUser } from './profiles';
 
 export interface Sessions {
   /** Returns the new session's token. */
   open(db: Db, userId: string): Promise<string>;
   passengerIdOf(token: string): Promise<string | null>;
-  revoke(token: string): Promise<void>;
+  /** Also forgets the push token, so that no news reaches a device that has changed hands. */
+  revoke(token: string, userId: string): Promise<void>;
 }
 
 export function createSessions({ db, clock }: Context): Sessions {
@@ -31,8 +33,10 @@ export function createSessions({ db, clock }: Context): Sessions {
       const session = await sessionOf(hashToken(token));
       return session?.userId ?? null;
     },
-    async revoke(token) {
-      await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
-    },
+    revoke: (token, userId) =>
+      db.transaction(async (transaction) => {
+        await changeUser(transaction, userId, { pushToken: null });
+        await transaction.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+      }),
   };
 }

@@ -8,6 +8,7 @@ import { isLive } from '@shared/tripStatus';
 import { addSeconds } from '../../clock';
 import { shareLinks, trips } from '../../db/schema/trips';
 import { found, notFound } from '../../refusal';
+import { lockUser } from '../accounts/lockUser';
 import type { Context } from '../context';
 import { hashToken, newToken } from '../tokens';
 import { tripEnded } from './refusals';
@@ -28,7 +29,10 @@ export function createSharing({ db, clock, publicUrl }: Context, reader: TripRea
       const trip = await reader.get(id, passengerId);
       if (isTooOld(trip)) throw tripEnded();
       const token = newToken();
-      await db.insert(shareLinks).values({ tokenHash: hashToken(token), tripId: trip.id });
+      await db.transaction(async (transaction) => {
+        await lockUser(transaction, passengerId);
+        await transaction.insert(shareLinks).values({ tokenHash: hashToken(token), tripId: trip.id });
+      });
       return { url: `${publicUrl}/follow/${token}`, token };
     },
 

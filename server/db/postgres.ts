@@ -1,5 +1,5 @@
 import { DrizzleQueryError, sql } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
@@ -50,14 +50,16 @@ export async function openPostgres(url: string, logger: Logger): Promise<Databas
   });
 
   const db = drizzle(pool, DRIZZLE_OPTIONS);
+  // Kept, because `perConnection` ties its prepared queries to them.
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle's own never returns a connection on which BEGIN failed, so each outage would shrink the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect().catch((error: Error) => {
       throw new DrizzleQueryError('begin', [], error);
     });
-    return drizzle(client, DRIZZLE_OPTIONS)
-      .transaction(work, config)
-      .finally(() => client.release());
+    const connection = connections.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    connections.set(client, connection);
+    return connection.transaction(work, config).finally(() => client.release());
   };
   return { db, close: () => pool.end() };
 }

@@ -84,6 +84,32 @@ it.each([
   expect(await offeredTripId(drivers[1]!)).toBe(params.id);
 });
 
+it.each([
+  ['at home', { lat: -34.9, lng: -56.2 }, { lat: -34.9, lng: -56.21 }],
+  ['at 78° north', { lat: 78.2, lng: 15.6 }, { lat: 78.2, lng: 15.64 }],
+  ['across the date line', { lat: -16.8, lng: 179.999 }, { lat: -16.8, lng: -179.995 }],
+])('prefers a taxi that has come nearer since the last search, %s', async (_where, point, nearer) => {
+  const pickup = { ...point, label: 'Pickup' };
+  const booking = { pickup, drop: northOf(pickup, 3) };
+  await server.addDriver(northOf(pickup, 1));
+  await rideTo(server, 'cancelled', { booking });
+  const newcomer = await server.addDriver(nearer);
+  const { id } = await book(await server.addPassenger(), booking);
+  expect(await offeredTripId(newcomer)).toBe(id);
+});
+
+it('still finds the nearest taxi when the neighbourhood has emptied since the last search', async () => {
+  const pickup = { label: 'Pickup', lat: 0, lng: 40 };
+  const booking = { pickup, drop: northOf(pickup, 3) };
+  const leaving = await server.addDriver(northOf(pickup, 1));
+  await rideTo(server, 'cancelled', { booking });
+  // 1.4 km off, on the diagonal.
+  await leaving.moveTo({ lat: 0.009, lng: 40.009 });
+  const nearest = await server.addDriver(northOf(pickup, 1.3));
+  const { id } = await book(await server.addPassenger(), booking);
+  expect(await offeredTripId(nearest)).toBe(id);
+});
+
 it('finds a driver who comes online at second 60', async () => {
   const { pickup, params, status } = await search();
   await server.advance(60);

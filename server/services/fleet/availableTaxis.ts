@@ -19,6 +19,7 @@ type PackedTaxi = [id: string, lat: number, lng: number, heading: number, report
 
 /** Small leaves suit a search for a handful of neighbours. */
 const LEAF_SIZE = 8;
+const LEAST_KM_PER_DEGREE = 111;
 
 /** One type's available taxis, searchable by great-circle distance. */
 export class TaxiIndex {
@@ -42,6 +43,14 @@ export class TaxiIndex {
     const indexes = around(this.tree, point.lng, point.lat, limit, RULES.nearbyKm, (index) => wanted(taxiAt(index)));
     return indexes.map(taxiAt);
   }
+}
+
+/** A test that is cheap in SQL. Every taxi within `km` of the point passes, also near a pole or the date line. */
+export function mayBeWithin({ lat, lng }: LatLng, km: number): SQL {
+  const latSpan = km / LEAST_KM_PER_DEGREE;
+  const lngSpan = latSpan / Math.cos((Math.min(90, Math.abs(lat) + latSpan) * Math.PI) / 180);
+  return sql`(${driverPositions.lat} between ${lat - latSpan} and ${lat + latSpan}
+    and abs(${driverPositions.lng} - ${lng}) not between ${lngSpan} and ${360 - lngSpan})`;
 }
 
 /** The taxis that are online, freshly located and on no trip, by type. The map and dispatch both go by this. */

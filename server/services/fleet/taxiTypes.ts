@@ -4,6 +4,7 @@ import type { TaxiType } from '@shared/contract/fleet';
 
 import { taxiTypes } from '../../db/schema/fleet';
 import { Refusal } from '../../refusal';
+import { inBatches } from '../batches';
 import type { Context } from '../context';
 
 export interface TaxiTypes {
@@ -27,7 +28,7 @@ export function createTaxiTypes({ db }: Context): TaxiTypes {
     .prepare('active_taxi_types');
 
   return {
-    listActive: () => active.execute(),
+    listActive: inBatches<void, TaxiType[]>(() => active.execute()),
     async put(taxiType) {
       await db.insert(taxiTypes).values(taxiType).onConflictDoUpdate({ target: taxiTypes.id, set: taxiType });
       return taxiType;

@@ -27,7 +27,7 @@ export function createDriverJobs({ db, clock }: Context): DriverJobs {
     })
     .from(offers)
     .innerJoin(trips, eq(trips.id, offers.tripId))
-    .where(and(sql`${offers.driverId} = any(${ids})`, offerStands(sql.placeholder('now'))))
+    .where(and(sql`${offers.driverId} = any(${ids})`, offerStands))
     .prepare('standing_offers');
   const cashIsDue = and(tripIsOwed, eq(trips.status, 'completed'), eq(trips.paymentMethod, 'cash'));
   const heldTrips = db

@@ -43,7 +43,7 @@ export function createRides(context: Context): { services: RideServices; chores:
       positions: createPositions(context),
       nearby,
       quotes: createQuotes(context, taxiTypes, nearby),
-      bookings: createBookings(context, dispatcher, tripReader),
+      bookings: createBookings(context, taxiTypes, dispatcher, tripReader),
       tripReader,
       cancellations: createCancellations(context, dispatcher),
       sharing,

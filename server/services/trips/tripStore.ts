@@ -3,6 +3,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import { RULES } from '@shared/rules';
 
 import type { Db } from '../../db/database';
+import { perConnection } from '../../db/perConnection';
 import { driverPositions } from '../../db/schema/fleet';
 import { tripIsLive, type TripRow, trips } from '../../db/schema/trips';
 import { found, notFound } from '../../refusal';
@@ -38,18 +39,23 @@ export async function updateTrip(transaction: Db, id: string, changes: TripChang
   return found(trip);
 }
 
+const lockedTrip = perConnection((db) =>
+  db
+    .select({ trip: trips, deadline: tripDeadline })
+    .from(trips)
+    .leftJoin(driverPositions, positionOfDriver)
+    .where(eq(trips.id, sql.placeholder('id')))
+    // Weaker than FOR UPDATE, so that dispatch can still insert an offer that refers to the trip.
+    .for('no key update', { of: trips })
+    .prepare('lock_trip'),
+);
+
 /**
  * Locks a trip until the transaction ends, and returns it as it stands at `now`: past its deadline, it is ended first.
  * An unknown id, or a trip that is not `owner`'s, is not found.
  */
 export async function lockTrip(transaction: Db, id: string, now: Date, owner?: TripOwner): Promise<TripRow> {
-  const [row] = await transaction
-    .select({ trip: trips, deadline: tripDeadline })
-    .from(trips)
-    .leftJoin(driverPositions, positionOfDriver)
-    .where(eq(trips.id, recordId(id)))
-    // Weaker than FOR UPDATE, so that dispatch can still insert an offer that refers to the trip.
-    .for('no key update', { of: trips });
+  const [row] = await lockedTrip(transaction).execute({ id: recordId(id) });
   const { trip, deadline } = found(row);
   if (owner && ('driverId' in owner ? owner.driverId !== trip.driverId : owner.passengerId !== trip.passengerId)) {
     throw notFound();

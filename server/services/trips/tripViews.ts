@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { type DriverTrip, driverTrip } from '@shared/contract/driving';
 import type { Position } from '@shared/contract/fleet';
@@ -8,6 +8,7 @@ import type { Pose } from '@shared/geo';
 import { isLive, type TripStatus } from '@shared/tripStatus';
 
 import type { Db } from '../../db/database';
+import { perConnection } from '../../db/perConnection';
 import { ratings } from '../../db/schema/feedback';
 import { driverPositions, drivers } from '../../db/schema/fleet';
 import { type TripRow, trips } from '../../db/schema/trips';
@@ -84,9 +85,13 @@ export function toTrip({ trip, position, driver, ratingAvg, rating }: TripRecord
   };
 }
 
+const oneRecord = perConnection((db) =>
+  selectTripRecords(db, eq(trips.id, sql.placeholder('id'))).prepare('trip_record'),
+);
+
 /** The passenger's view of a trip that the caller has just locked or changed. It does not check the owner. */
 export async function readTrip(db: Db, id: string): Promise<Trip> {
-  const [record] = await selectTripRecords(db, eq(trips.id, id));
+  const [record] = await oneRecord(db).execute({ id });
   return toTrip(found(record));
 }
 

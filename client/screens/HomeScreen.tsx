@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '@/components/ui/Page';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { HomeBanner } from '@/components/home/HomeBanner';
+import { HomeList } from '@/components/home/HomeList';
+import { HomeMap } from '@/components/home/HomeMap';
+import { useHasMap } from '@/hooks/useHasMap';
+import { useNearby } from '@/hooks/useNearby';
+import { useWhereabouts } from '@/hooks/useWhereabouts';
 
 export function HomeScreen(): ReactElement {
-  return (
-    <Page title="Home">
-      <Skeleton />
-    </Page>
-  );
+  const whereabouts = useWhereabouts();
+  const nearby = useNearby(whereabouts.centre);
+  const Home = useHasMap() ? HomeMap : HomeList;
+  return <Home whereabouts={whereabouts} nearby={nearby} banner={<HomeBanner status={whereabouts.status} />} />;
 }

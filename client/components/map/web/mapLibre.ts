@@ -1,13 +1,21 @@
 import { Map, type MapOptions, setWorkerUrl } from 'maplibre-gl';
 
-import { ZOOM } from '@/constants/mapZoom';
-
-export { mapStyle } from './mapStyle';
-
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 
 /** Sharper than this costs battery and shows no more. */
 const MAX_PIXEL_RATIO = 2;
+
+/** MapLibre's own tracking takes a hidden screen for a small one, and redraws on every hiding and showing. */
+function followSize(map: Map): void {
+  const [container, canvas] = [map.getContainer(), map.getCanvas()];
+  const observer = new ResizeObserver(() => {
+    if (container.clientWidth !== canvas.clientWidth || container.clientHeight !== canvas.clientHeight) {
+      map.resize().redraw();
+    }
+  });
+  observer.observe(container);
+  map.once('remove', () => observer.disconnect());
+}
 
 /** A flat map with north up. This module is loaded on demand, being most of the app's weight. */
 export function createMap(options: MapOptions): Map {
@@ -16,9 +24,8 @@ export function createMap(options: MapOptions): Map {
     dragRotate: false,
     touchPitch: false,
     maxPitch: 0,
-    minZoom: ZOOM.min,
-    maxZoom: ZOOM.max,
     pixelRatio: Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO),
+    trackResize: false,
     validateStyle: false,
     ...options,
   });
@@ -27,5 +34,6 @@ export function createMap(options: MapOptions): Map {
   // The only parts of MapLibre's large stylesheet that a map without its controls needs.
   if (options.interactive) Object.assign(map.getCanvasContainer().style, { touchAction: 'none', cursor: 'grab' });
   map.getCanvas().style.position = 'absolute';
+  followSize(map);
   return map;
 }

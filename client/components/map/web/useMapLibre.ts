@@ -10,6 +10,7 @@ import type { Viewpoint } from '@/lib/camera';
 
 import { CITY_SOURCE } from './mapContext';
 import type * as MapLibre from './mapLibre';
+import { mapStyle } from './mapStyle';
 
 const RETRY_MS = 8000;
 
@@ -43,12 +44,14 @@ export function useMapLibre({ container, start, still }: Setup): { map: Map | nu
     return () => clearInterval(timer);
   }, [isFailing, isShown]);
 
-  const create = useEffectEvent(({ createMap, mapStyle }: typeof MapLibre, element: HTMLElement) =>
+  const create = useEffectEvent(({ createMap }: typeof MapLibre, element: HTMLElement) =>
     createMap({
       container: element,
       style: mapStyle(MAP_PALETTES[scheme], city),
       center: start.centre,
       zoom: start.zoom ?? ZOOM.street,
+      minZoom: ZOOM.min,
+      maxZoom: ZOOM.max,
       interactive: !still,
     }),
   );
@@ -68,9 +71,9 @@ export function useMapLibre({ container, start, still }: Setup): { map: Map | nu
   }, [library, container, tilesVersion]);
 
   const repaint = useEffectEvent(() => {
-    if (!library || !map) return;
+    if (!map) return;
     // The sources are kept, so that the route stays drawn and no tile is fetched again.
-    map.setStyle({ ...library.mapStyle(MAP_PALETTES[scheme], city), sources: map.getStyle().sources });
+    map.setStyle({ ...mapStyle(MAP_PALETTES[scheme], city), sources: map.getStyle().sources });
   });
   useEffect(() => repaint(), [scheme, map]);
 

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import type { Passenger } from '../../demo/testing/actors';
-import { startTestServer, type TestServer } from '../../demo/testing/testServer';
+import { startTestServer, type TestServer, type TestServerOptions } from '../../demo/testing/testServer';
 import { WEB_ROOT } from '../../server/paths';
 import { watchForFaults } from './faults';
 
@@ -9,6 +9,8 @@ export { expectAccessible } from './accessibility';
 export { expect };
 
 interface Fixtures {
+  /** Set with `test.use`, such as for another city. */
+  serverOptions: TestServerOptions;
   /** A fresh server with a ticking clock. `page.goto('/')` opens its app. */
   server: TestServer;
   /** Adds a passenger, whom the next page load finds signed in. */
@@ -18,9 +20,10 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  async server({}, provide) {
-    const server = await startTestServer({ ticking: true, webRoot: WEB_ROOT });
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer({ ticking: true, webRoot: WEB_ROOT, ...serverOptions });
     await provide(server);
     await server.close();
   },

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { showCheckout } from '@/lib/showCheckout';
 import { paymentCalls } from '@/store/payments';
+import { toastDismissed } from '@/store/toast';
 import { tripQueries } from '@/store/tripQueries';
 import { isFareDue } from '@shared/tripRules';
 
@@ -75,6 +76,8 @@ export function usePayment(tripId: string): Payment {
     setBusyWith(task);
     setChoseCash(task === 'cash');
     setFailure(undefined);
+    // News of the last decline must not linger over a paid receipt.
+    dispatch(toastDismissed());
     const { error } = await send();
     // A write with no answer may have happened, and a refusal may mean that the trip is already paid.
     if (error) await reread();
@@ -92,6 +95,7 @@ export function usePayment(tripId: string): Payment {
     payByCard() {
       // A popup blocker lets a window through only straight after a tap, so no call may come first.
       if (attempt && cardStage === 'blocked') return void visit(attempt.url);
+      if (isDeclined) setAttempt(null);
       void perform('card', async () => {
         const answer = await openCheckout(tripId);
         if (answer.data) void visit(answer.data.checkoutUrl);

@@ -60,7 +60,7 @@ export function PassengerFlow(): ReactElement {
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
       <Stack.Screen name="TripLive" component={TripLiveScreen} />
-      <Stack.Screen name="Payment" component={PaymentScreen} />
+      <Stack.Screen name="Payment" component={PaymentScreen} getId={({ params }) => params.tripId} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} />
       <Stack.Screen name="Rating" component={RatingScreen} />
     </Flow>

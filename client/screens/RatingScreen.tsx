@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { RatingForm } from '@/components/feedback/RatingForm';
 import { EmptyState, NotLoaded } from '@/components/ui/EmptyState';
 import { Page } from '@/components/ui/Page';
+import { useCanRate } from '@/hooks/useCanRate';
 import { useTrip } from '@/hooks/useTrip';
-import { canRate } from '@/lib/canRate';
 import type { ScreenProps } from '@/navigation/routes';
 import { RULES } from '@shared/rules';
 
@@ -13,6 +13,7 @@ export function RatingScreen({ route, navigation }: ScreenProps<'Rating'>): Reac
   const { t } = useTranslation();
   const { tripId } = route.params;
   const { trip, error, refetch } = useTrip(tripId);
+  const canRate = useCanRate(trip);
   const toReceipt = (): void => navigation.popTo('Receipt', { tripId });
 
   const content = (): ReactElement => {
@@ -26,7 +27,7 @@ export function RatingScreen({ route, navigation }: ScreenProps<'Rating'>): Reac
           hint={t('feedback.rating.doneHint')}
         />
       );
-    if (canRate(trip)) {
+    if (canRate) {
       return <RatingForm trip={trip} onRated={toReceipt} />;
     }
     return (

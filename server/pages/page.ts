@@ -27,6 +27,8 @@ p { color: var(--muted); margin: 6px 0 22px }
   background: none; color: var(--accent); font: inherit; font-weight: 700; text-decoration: none; cursor: pointer }
 `;
 
+const BASE_POLICY = "default-src 'none'; img-src data:; base-uri 'none'; frame-ancestors 'none'";
+
 const allowOnly = (source: string): string => `'sha256-${hash('sha256', source, 'base64')}'`;
 
 /** A small page that needs no other file. Sets a content security policy that allows only its own style and script. */
@@ -34,10 +36,7 @@ export function renderPage(response: ServerResponse, page: Page): string {
   const { language, title, content, refresh, script } = page;
   const style = STYLE + (page.style ?? '');
   const scripts = script ? allowOnly(script) : "'none'";
-  response.setHeader(
-    'Content-Security-Policy',
-    `default-src 'none'; style-src ${allowOnly(style)}; script-src ${scripts}; base-uri 'none'; frame-ancestors 'none'`,
-  );
+  response.setHeader('Content-Security-Policy', `${BASE_POLICY}; style-src ${allowOnly(style)}; script-src ${scripts}`);
   // Any other value would cut the app off from the popup that it opened, and must close.
   response.setHeader('Cross-Origin-Opener-Policy', 'unsafe-none');
   response.setHeader('Cache-Control', 'no-store');
@@ -49,6 +48,7 @@ export function renderPage(response: ServerResponse, page: Page): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         ${next === null ? null : html`<meta http-equiv="refresh" content="${next}" />`}
+        <link rel="icon" href="data:," />
         <title>${title}</title>
         ${new Html(`<style>${style}</style>`)}
       </head>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import { useCanRate } from '@/hooks/useCanRate';
 import { repeatOf, useStartBooking } from '@/hooks/useStartBooking';
-import { canRate } from '@/lib/canRate';
 import type { Trip } from '@shared/contract/trips';
 
 import { Button } from '../ui/Button';
@@ -14,7 +14,7 @@ export function ReceiptActions({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const startBooking = useStartBooking();
-  const isRateable = canRate(trip);
+  const isRateable = useCanRate(trip);
   return (
     <View style={styles.actions}>
       <Button

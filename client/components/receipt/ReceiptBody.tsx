@@ -26,8 +26,8 @@ export function ReceiptBody({ trip, receipt }: { trip: Trip; receipt: Receipt })
     <>
       <OfflineBanner hint={t('common.offlineSaved')} />
       <TotalCard {...receipt.total} standing={receipt.standing} />
-      <AmountDueNotice tripId={trip.id} receipt={receipt} />
       {outcome && <Banner icon="slash" tone="muted" title={outcome.label} hint={outcome.value} />}
+      <AmountDueNotice tripId={trip.id} receipt={receipt} />
       <Card>
         <RoutePicture trip={trip} path={receipt.path} />
         <Stops pickup={trip.pickup} drop={trip.drop} notes={{ pickup: stops.pickup.time, drop: stops.drop.time }} />

@@ -18,7 +18,7 @@ export interface Receipt {
   standing: Standing;
   /** Why there was no ride. */
   outcome: Entry | null;
-  stops: Record<'pickup' | 'drop', Entry & { time?: string }>;
+  stops: Record<'pickup' | 'drop', Entry & { point: LatLng; time?: string }>;
   /** A round trip ends at its pickup, so its last time is not the drop-off's. */
   returned: Entry[];
   figures: Entry[];
@@ -63,6 +63,7 @@ export function receiptOf(trip: Trip, t: TFunction, format: Format): Receipt {
   const stop = (end: 'pickup' | 'drop', at: string | null): Receipt['stops']['pickup'] => ({
     label: t(`common.${end}`),
     value: trip[end].label,
+    point: trip[end],
     time: at ? format.time(at) : undefined,
   });
 

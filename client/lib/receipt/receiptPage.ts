@@ -26,16 +26,15 @@ svg { display: block; width: 100%; margin-bottom: 10px }
 const SKETCH = { width: 520, height: 150, margin: 12 };
 
 /** The route's shape, which needs no map tiles and so works offline. */
-function sketch(path: LatLng[]): Html | null {
-  const [first] = path;
-  const last = path.at(-1);
-  if (!first || !last) return null;
+function sketch({ path, stops: { pickup, drop } }: Receipt): Html | null {
+  if (path.length === 0) return null;
+  const points = [pickup.point, drop.point, ...path];
   const middleAndSpan = (values: number[]): [number, number] => {
     const [low, high] = [Math.min(...values), Math.max(...values)];
     return [(low + high) / 2, high - low || Number.EPSILON];
   };
-  const [midLat, latSpan] = middleAndSpan(path.map(({ lat }) => lat));
-  const [midLng, lngSpan] = middleAndSpan(path.map(({ lng }) => lng));
+  const [midLat, latSpan] = middleAndSpan(points.map(({ lat }) => lat));
+  const [midLng, lngSpan] = middleAndSpan(points.map(({ lng }) => lng));
   const { width, height, margin } = SKETCH;
   const squeeze = Math.cos((midLat * Math.PI) / 180);
   const scale = Math.min((width - 2 * margin) / (lngSpan * squeeze), (height - 2 * margin) / latSpan);
@@ -44,8 +43,8 @@ function sketch(path: LatLng[]): Html | null {
 
   return html`<svg viewBox="0 0 ${width} ${height}" stroke-width="3" stroke-linejoin="round" aria-hidden="true">
     <polyline points="${path.map(spot).join(' ')}" fill="none" stroke="${BRAND.rose}" />
-    <rect transform="translate(${spot(last)})" x="-5" y="-5" width="10" height="10" rx="2" fill="${BRAND.rose}" />
-    <circle transform="translate(${spot(first)})" r="5.5" fill="white" stroke="${text}" />
+    <rect transform="translate(${spot(drop.point)})" x="-5" y="-5" width="10" height="10" rx="2" fill="${BRAND.rose}" />
+    <circle transform="translate(${spot(pickup.point)})" r="5.5" fill="white" stroke="${text}" />
   </svg>`;
 }
 
@@ -81,7 +80,7 @@ export function receiptPage(receipt: Receipt, language: string): string {
             <p>${outcome.value}</p>
           </section>`
         }
-        <section>${sketch(receipt.path)} ${journeyEntries(receipt).map(row)}</section>
+        <section>${sketch(receipt)} ${journeyEntries(receipt).map(row)}</section>
         <section>
           ${receipt.lines.map(row)}
           <div class="total">${row(total)}</div>

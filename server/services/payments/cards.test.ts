@@ -62,6 +62,12 @@ describe('paying by card', () => {
     expect((await ride.read()).paymentStatus).toBe('paid');
   });
 
+  it('gives each decline its own reference, so that the app can tell them apart', async () => {
+    const ride = await cardRide(world.server);
+    const declinedRef = async () => (await ride.pay().then(decline).then(ride.read)).paymentRef;
+    expect(await declinedRef()).not.toBe(await declinedRef());
+  });
+
   it('can still be paid after the provider has forgotten the checkout', async () => {
     const ride = await cardRide(world.server);
     const forgotten = await ride.pay();

@@ -23,6 +23,15 @@ describe('collecting cash', () => {
     expect((await refusalOf(ride.pay())).code).toBe('already_paid');
   });
 
+  it('is still open after a card was tried instead and declined', async () => {
+    const ride = await cardRide(world.server, { booking: { paymentMethod: 'cash' } });
+    await decline(await ride.pay());
+    expect((await ride.passenger.call(tripsApi.active, {})).unpaidTrip).toBeNull();
+    expect((await ride.driver.call(drivingApi.job, {})).cashDue).toHaveLength(1);
+    await ride.collectCash();
+    expect(await ride.read()).toMatchObject({ paymentStatus: 'cash_collected', paymentRef: null });
+  });
+
   it("is refused on a card trip, before the end, and on another driver's trip", async () => {
     const byCard = await cardRide(world.server);
     const { driver, params } = await rideTo(world.server, 'in_progress');

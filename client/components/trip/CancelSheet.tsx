@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useCancelTrip } from '@/hooks/useCancelTrip';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,6 +14,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
+import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
 import { CancelTerms } from './CancelTerms';
@@ -42,18 +44,27 @@ export function CancelSheet({ trip, visible, onClose }: CancelSheetProps): React
       <OfflineBanner />
       <FailureBanner error={error} />
       {wasFeeRaised && <Banner icon="clock" title={t('trip.cancel.feeChanged')} />}
-      <Button
-        variant="danger"
-        label={
-          isCharge(fee)
-            ? t('trip.cancel.confirmFee', { fee: format.money(fee, trip.currency) })
-            : t('trip.cancel.confirm')
-        }
-        disabled={!reason || problem !== undefined || !isOnline || isFeeNew}
-        busy={isCancelling}
-        onPress={() => reason && cancel(reason)}
-      />
-      <Button label={t('trip.cancel.keep')} disabled={isCancelling} onPress={onClose} />
+      <View style={layout.row}>
+        <Button
+          variant="quiet"
+          label={t('trip.cancel.keep')}
+          disabled={isCancelling}
+          onPress={onClose}
+          style={layout.fill}
+        />
+        <Button
+          variant="danger"
+          label={
+            isCharge(fee)
+              ? t('trip.cancel.confirmFee', { fee: format.money(fee, trip.currency) })
+              : t('trip.cancel.confirm')
+          }
+          disabled={!reason || problem !== undefined || !isOnline || isFeeNew}
+          busy={isCancelling}
+          onPress={() => reason && cancel(reason)}
+          style={layout.fill}
+        />
+      </View>
     </>
   );
 

@@ -11,11 +11,10 @@ import { isCharge } from '@shared/fare';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconCircle } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Row } from '../ui/Row';
 import { Txt } from '../ui/Txt';
-import { BADGE_SIZE, Headline } from './Headline';
+import { Headline } from './Headline';
 import { TryAgain } from './TryAgain';
 
 /** A trip that ended without a ride: why, what it cost, and what to do next. */
@@ -37,7 +36,6 @@ export function EndedPanel({ trip }: { trip: Trip }): ReactElement {
         <Headline
           title={t(foundNobody ? 'trip.ended.no_driver' : 'trip.ended.cancelled')}
           hint={`${why} ${t('trip.ended.notCharged')}`}
-          badge={<IconCircle name={foundNobody ? 'search' : 'x'} tone="warning" size={BADGE_SIZE} />}
         />
         <TryAgain trip={trip} />
         <Button variant="quiet" label={t('trip.ended.change')} onPress={editBooking} />
@@ -49,8 +47,7 @@ export function EndedPanel({ trip }: { trip: Trip }): ReactElement {
     <>
       <Headline
         title={t('trip.ended.cancelled')}
-        hint={describeCancelReason(trip, t)}
-        badge={<IconCircle name="x" tone="muted" size={BADGE_SIZE} />}
+        hint={t('trip.ended.yourReason', { reason: describeCancelReason(trip, t) })}
       />
       <Card divided>
         <Row

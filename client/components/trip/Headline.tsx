@@ -14,7 +14,7 @@ import { Txt } from '../ui/Txt';
 export const BADGE_SIZE = 60;
 
 /** The panel's first line: what is happening, and beside it when. */
-export function Headline({ title, hint, badge }: { title: string; hint: string; badge: ReactNode }): ReactElement {
+export function Headline({ title, hint, badge }: { title: string; hint: string; badge?: ReactNode }): ReactElement {
   return (
     <View style={layout.row}>
       <View style={layout.fill}>

@@ -18,7 +18,7 @@ import { seaOf } from './water/sea';
 import { buildWaterData, isWater, type WaterData } from './water/waters';
 
 /** Raise this with any change to what is built, so that caches and browsers' tiles are replaced. */
-export const CITY_FORMAT = 3;
+export const CITY_FORMAT = 4;
 
 /** All that is kept of an extract: mostly typed arrays, which load in one read. */
 export interface CityData {

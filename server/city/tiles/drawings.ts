@@ -44,7 +44,7 @@ const AREAS: [AreaKind, key: string, RegExp][] = [
   ['park', 'natural', /^(wood|grassland|wetland)$/],
 ];
 
-const SETTLEMENT_ZOOMS = { city: 8, town: 10, district: 12 };
+const SETTLEMENT_ZOOMS = { city: 8, town: 10, district: 11 };
 
 /** Everything on the map, each with the zoom that it appears at. */
 export function drawingsOf(shapes: readonly Shape[], waters: readonly Polygon[]): Drawing[] {

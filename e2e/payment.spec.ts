@@ -6,8 +6,7 @@ import { paymentsApi } from '@shared/contract/payments';
 import { startTestProvider, type TestProvider } from '../demo/checkout/testing/provider';
 import { type Passenger, PLAZA } from '../demo/testing/actors';
 import { type BookingInput, rideTo } from '../demo/testing/rides';
-import { startTestServer, type TestServer } from '../demo/testing/testServer';
-import { WEB_ROOT } from '../server/paths';
+import type { TestServer } from '../demo/testing/testServer';
 import { expect, expectAccessible, test } from './support/test';
 
 /** With a provider that pays only when the test says so. */
@@ -18,11 +17,10 @@ const cardTest = test.extend<{ provider: TestProvider }>({
     await provide(provider);
     await provider.close();
   },
-  async server({ provider }, provide) {
-    const server = await startTestServer({ ticking: true, webRoot: WEB_ROOT, checkout: provider.checkout });
+  serverOptions: ({ provider }, provide) => provide({ checkout: provider.checkout }),
+  server({ server, provider }, provide) {
     provider.sendWebhooksTo(server.url);
-    await provide(server);
-    await server.close();
+    return provide(server);
   },
 });
 

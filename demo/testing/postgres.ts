@@ -29,7 +29,7 @@ export async function freePort(): Promise<number> {
 
 export interface Postgres {
   url: string;
-  restart(): Promise<void>;
+  restart(whileDown?: () => Promise<unknown>): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -57,7 +57,10 @@ export async function startPostgres(settings: string[] = []): Promise<Postgres> 
   await control('start');
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    restart: () => control('restart'),
+    async restart(whileDown) {
+      await control('stop');
+      await Promise.resolve(whileDown?.()).finally(() => control('start'));
+    },
     async stop() {
       await control('-m', 'immediate', 'stop');
       await rm(folder, { recursive: true });

@@ -38,6 +38,6 @@ export async function startDemo(
   const fleet = await startFleet({ url: listener.url, adminToken, city, logger, taxis, speed });
   onStop(fleet.stop);
 
-  console.log(welcome(settings, listener, context));
+  console.log(welcome(settings, listener.address, context));
   return publicUrl;
 }

@@ -21,7 +21,7 @@ export function reachableUrl({ url, address }: Listener): string {
 
 export function welcome(
   settings: DemoSettings,
-  listener: Listener,
+  boundTo: string,
   { city, publicUrl, adminToken }: Pick<Context, 'city' | 'publicUrl' | 'adminToken'>,
 ): string {
   return `
@@ -32,5 +32,5 @@ The taxi demo is ready in ${city.info.name}. Ctrl-C stops it.
   Admin token:   ${settings.ADMIN_TOKEN ? 'as set in ADMIN_TOKEN' : adminToken}
   Data:          ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}
 
-${LOOPBACK.test(listener.address) ? '' : OPEN_TO_THE_NETWORK}`;
+${LOOPBACK.test(boundTo) ? '' : OPEN_TO_THE_NETWORK}`;
 }

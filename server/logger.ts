@@ -7,7 +7,10 @@ export type { Logger };
 function describeError(error: unknown): object {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   if (!(cause instanceof Error)) return { type: typeof cause };
-  return { type: cause.name, code: 'code' in cause ? cause.code : undefined, stack: cause.stack };
+  const code = 'code' in cause ? String(cause.code) : undefined;
+  // PostgreSQL's data exceptions and JSON.parse quote the value at fault in their message.
+  const quotesValue = code?.startsWith('22') || cause instanceof SyntaxError;
+  return { type: cause.name, code, stack: quotesValue ? cause.stack?.replace(cause.message, '') : cause.stack };
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {

@@ -107,12 +107,10 @@ test('signing in waits while offline, and keeps what was typed', async ({ page, 
   await page.goto('/app/code');
   await askForCode(page, '202 555 0123');
   await expect(page.getByLabel('6-digit code')).toBeVisible();
-  const fetchFailed = page.waitForEvent('requestfailed', { timeout: 3000 }).catch(() => undefined);
   await context.setOffline(true);
   await expect(page.getByRole('alert').getByText("You're offline")).toBeVisible();
   await page.getByLabel('6-digit code').fill('123456');
   await expect(button(page, 'Verify')).toBeDisabled();
-  await fetchFailed;
 
   await context.setOffline(false);
   await button(page, 'Verify').click();

@@ -53,6 +53,10 @@ export const notifications = {
     schedule(message).catch(console.warn);
   },
 
+  clear(): void {
+    Notifications.dismissAllNotificationsAsync().catch(console.warn);
+  },
+
   /** Also reports the tap that started the app. */
   onTap(open: (target: MessageTarget) => void): () => void {
     const follow = (response: Notifications.NotificationResponse | null): void => {

@@ -5,6 +5,7 @@ export const notifications = {
   isAway: (): boolean => false,
   askPermission: (): void => undefined,
   show: (_message: PushMessage): void => undefined,
+  clear: (): void => undefined,
   onTap:
     (_open: (target: MessageTarget) => void): (() => void) =>
     () =>

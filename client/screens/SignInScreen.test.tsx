@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { tokenVault } from '@/lib/tokenVault';
-import { openApp, reopenApp } from '@/testing/openApp';
+import { notificationCentre } from '@/testing/notificationCentre';
+import { openApp, reopenApp, server } from '@/testing/openApp';
 
 /** Both presets share one server, and must not share a lock. */
 const unusedNumber = () => `099 ${100_000 + Math.floor(Math.random() * 900_000)}`;
@@ -39,4 +40,16 @@ it('stays locked after five wrong codes and a restart', async () => {
   await press('Continue');
   await screen.findByText('Too many wrong codes');
   expect(screen.getByLabelText('6-digit code')).toHaveProp('readOnly', true);
+});
+
+it('is where signing out leads, with no token or notification left', async () => {
+  await openApp(await server.addPassenger());
+  await press('Settings');
+  notificationCentre.shown.push({ content: { title: 'Your taxi is here' }, trigger: null });
+  await press('Sign out');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+
+  await screen.findByLabelText('Mobile number');
+  expect(await tokenVault.read()).toBeNull();
+  expect(notificationCentre.shown).toEqual([]);
 });

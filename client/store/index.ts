@@ -9,6 +9,7 @@ import {
 } from '@reduxjs/toolkit';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
+import { notifications } from '@/lib/notifications';
 import { tokenVault } from '@/lib/tokenVault';
 
 import { api } from './api';
@@ -33,6 +34,7 @@ function keepTokenInVault(): Middleware {
     matcher: passengerChanged,
     effect: (action, { dispatch }) => {
       dispatch(api.util.resetApiState());
+      notifications.clear();
       return signedIn.match(action) ? tokenVault.write(action.payload) : tokenVault.clear();
     },
   });

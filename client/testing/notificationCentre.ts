@@ -20,6 +20,7 @@ export const expoNotifications = {
   setNotificationChannelAsync: jest.fn(async () => null),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: async (request: NotificationRequestInput) => void notificationCentre.shown.push(request),
+  dismissAllNotificationsAsync: async () => void notificationCentre.shown.splice(0),
   getLastNotificationResponse: () => lastTap,
   clearLastNotificationResponse: () => void (lastTap = null),
   addNotificationResponseReceivedListener(listener: (tap: Tap) => void) {

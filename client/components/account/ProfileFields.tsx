@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { useConfig } from '@/hooks/useCatalogue';
 import type { ProfileForm } from '@/hooks/useProfileForm';
 
+import { MethodChoices } from '../payment/MethodChoices';
 import { FailureBanner, OfflineBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
 import { layout } from '../ui/layout';
 import { Txt } from '../ui/Txt';
@@ -56,12 +56,8 @@ export function ProfileFields({ form, saveLabel, children }: ProfileFieldsProps)
           <Txt variant="label" ink="muted">
             {t('account.profile.payment')}
           </Txt>
-          <Choices
+          <MethodChoices
             label={t('account.profile.payment')}
-            options={[
-              { value: 'cash', label: t('common.method.cash'), icon: 'dollar-sign' },
-              { value: 'card', label: t('common.method.card'), icon: 'credit-card' },
-            ]}
             value={values.defaultPayment}
             onChange={(defaultPayment) => edit({ defaultPayment })}
           />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Choices } from '@/components/ui/Choices';
+import { MethodChoices } from '@/components/payment/MethodChoices';
 import { layout } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { useConfig } from '@/hooks/useCatalogue';
@@ -21,12 +21,8 @@ export function PaymentChoice({ method }: { method: PaymentMethod }): ReactEleme
     );
   }
   return (
-    <Choices
+    <MethodChoices
       label={t('booking.payment')}
-      options={[
-        { value: 'cash', label: t('common.method.cash'), icon: 'dollar-sign' },
-        { value: 'card', label: t('common.method.card'), icon: 'credit-card' },
-      ]}
       value={method}
       onChange={(paymentMethod) => dispatch(draftChanged({ paymentMethod }))}
     />

@@ -1,5 +1,7 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
 
+import type { LatLng } from '@shared/geo';
+
 import type { Db } from '../../db/database';
 import { perConnection } from '../../db/perConnection';
 import { driverPositions, drivers } from '../../db/schema/fleet';
@@ -22,10 +24,11 @@ const thisOffer = and(eq(offers.tripId, sql.placeholder('tripId')), eq(offers.dr
 const queries = perConnection((db) => ({
   find: db.select({ tripId: offers.tripId }).from(offers).where(thisOffer).prepare('find_offer'),
   holdDriver: db
-    .select({ id: drivers.id })
+    .select({ lat: driverPositions.lat, lng: driverPositions.lng })
     .from(drivers)
+    .innerJoin(driverPositions, eq(driverPositions.driverId, drivers.id))
     .where(eq(drivers.id, sql.placeholder('driverId')))
-    .for('share')
+    .for('share', { of: drivers })
     .prepare('hold_driver'),
   close: db
     .update(offers)
@@ -44,12 +47,17 @@ export async function wasOffered(db: Db, driverId: string, tripId: string): Prom
   return (await queries(db).find.execute({ driverId, tripId })).length > 0;
 }
 
-/** Closes the offer on its driver's yes or no. False if it no longer stood. */
-export async function answerOffer(transaction: Db, driverId: string, tripId: string, at: Date): Promise<boolean> {
+/** Closes the offer on its driver's yes or no, and returns where the taxi is. Nothing if it no longer stood. */
+export async function answerOffer(
+  transaction: Db,
+  driverId: string,
+  tripId: string,
+  at: Date,
+): Promise<LatLng | undefined> {
   const { holdDriver, close } = queries(transaction);
   // Holds off the driver's retirement until this transaction ends.
-  await holdDriver.execute({ driverId });
-  return (await close.execute({ driverId, tripId, now: at })).length > 0;
+  const [taxi] = await holdDriver.execute({ driverId });
+  return (await close.execute({ driverId, tripId, now: at })).length > 0 ? taxi : undefined;
 }
 
 export async function closeDeadOffers(db: Db, at: Date): Promise<void> {

@@ -7,7 +7,7 @@ import { isLive } from '@shared/tripStatus';
 import type { TripRow } from '../../db/schema/trips';
 import type { Context } from '../context';
 import type { TripChanges } from '../trips/endings';
-import { lockTrip, type TripOwner, updateTrip } from '../trips/tripStore';
+import { applyChanges, lockTrip, type TripOwner } from '../trips/tripStore';
 import { readTrip, toDriverTrip } from '../trips/tripViews';
 import type { FollowUps } from './followUps';
 import { NOT_YET_PAID, withdrawCheckout } from './ledger';
@@ -40,7 +40,7 @@ export function createCash({ db, clock }: Context, followUps: FollowUps): Cash {
       const locked = await lockTrip(transaction, tripId, now, owner);
       const changes = decide(locked);
       return {
-        trip: changes ? await updateTrip(transaction, locked.id, changes) : locked,
+        trip: await applyChanges(transaction, locked, changes),
         withdrawn: await withdrawCheckout(transaction, locked.id, now),
       };
     });

@@ -1,12 +1,9 @@
-import { eq } from 'drizzle-orm';
-
 import type { DriverTrip, MeterReading } from '@shared/contract/driving';
 import { canChangeLeg, canMove, isLive, type TripStatus } from '@shared/tripStatus';
 
 import type { Db } from '../../db/database';
-import { driverPositions } from '../../db/schema/fleet';
 import type { TripRow } from '../../db/schema/trips';
-import { found, notFound } from '../../refusal';
+import { notFound } from '../../refusal';
 import type { Context } from '../context';
 import type { Dispatcher } from '../dispatch/dispatcher';
 import { answerOffer, wasOffered } from '../dispatch/offers';
@@ -14,7 +11,7 @@ import { cancelledFor, type TripChanges } from './endings';
 import { completedByMeter } from './finalFare';
 import { offerGone, outOfTurn } from './refusals';
 import { routeApproach } from './tracking';
-import { lockTrip, updateTrip } from './tripStore';
+import { applyChanges, lockTrip } from './tripStore';
 import { toDriverTrip } from './tripViews';
 
 type Step<Extra extends unknown[] = []> = (id: string, driverId: string, ...extra: Extra) => Promise<DriverTrip>;
@@ -40,8 +37,7 @@ export function createDriving({ db, clock, city }: Context, dispatcher: Dispatch
     return db.transaction(async (transaction) => {
       const trip = await lockTrip(transaction, id, now);
       if (trip.driverId !== driverId && !(await wasOffered(transaction, driverId, trip.id))) throw notFound();
-      const changes = await decide(trip, now, transaction);
-      return changes ? updateTrip(transaction, trip.id, changes) : trip;
+      return applyChanges(transaction, trip, await decide(trip, now, transaction));
     });
   }
 
@@ -78,9 +74,9 @@ export function createDriving({ db, clock, city }: Context, dispatcher: Dispatch
           if (trip.status === 'accepted') return null;
           throw outOfTurn(trip.status);
         }
-        if (!(await answerOffer(transaction, driverId, trip.id, now))) throw offerGone();
-        const [taxi] = await transaction.select().from(driverPositions).where(eq(driverPositions.driverId, driverId));
-        return { status: 'accepted', driverId, acceptedAt: now, ...routeApproach(city, found(taxi), trip.pickup) };
+        const taxi = await answerOffer(transaction, driverId, trip.id, now);
+        if (!taxi) throw offerGone();
+        return { status: 'accepted', driverId, acceptedAt: now, ...routeApproach(city, taxi, trip.pickup) };
       });
       return toDriverTrip(accepted);
     },

@@ -30,13 +30,18 @@ export function hasPassed(deadline: Date | null, now: Date): deadline is Date {
 }
 
 /** The one way to change a trip, so that its version always grows. Hold `lockTrip` first. */
-export async function updateTrip(transaction: Db, id: string, changes: TripChanges): Promise<TripRow> {
-  const [trip] = await transaction
+export async function updateTrip(transaction: Db, id: string, changes: TripChanges): Promise<void> {
+  await transaction
     .update(trips)
     .set({ ...changes, version: sql`${trips.version} + 1` })
-    .where(eq(trips.id, id))
-    .returning();
-  return found(trip);
+    .where(eq(trips.id, id));
+}
+
+/** Updates a locked trip if there are any changes, and returns it as it then stands. */
+export async function applyChanges(transaction: Db, trip: TripRow, changes: TripChanges | null): Promise<TripRow> {
+  if (!changes) return trip;
+  await updateTrip(transaction, trip.id, changes);
+  return { ...trip, ...changes, version: trip.version + 1 };
 }
 
 const lockedTrip = perConnection((db) =>
@@ -63,7 +68,7 @@ export async function lockTrip(transaction: Db, id: string, now: Date, owner?: T
   if (!hasPassed(deadline, now)) return trip;
   const ending: TripChanges =
     trip.status === 'requested' ? { status: 'no_driver', endedAt: deadline } : cancelledFor('driver_silent', deadline);
-  return updateTrip(transaction, trip.id, ending);
+  return applyChanges(transaction, trip, ending);
 }
 
 export async function endOverdueTrips(db: Db, now: Date): Promise<void> {

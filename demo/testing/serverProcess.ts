@@ -1,4 +1,4 @@
-import { type ChildProcess, fork } from 'node:child_process';
+import { type ChildProcess, fork, type ForkOptions } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
@@ -34,8 +34,8 @@ function nextMessage<Message>(child: ChildProcess): Promise<Message> {
 }
 
 /** Runs a script that sends its address once it serves, and answers any message with its resource usage. */
-export async function startChild(script: string, args: string[] = []): Promise<Child> {
-  const child = fork(script, args, { execArgv: ['--import', 'tsx'] }).setMaxListeners(0);
+export async function startChild(script: string, args: string[], options: ForkOptions = {}): Promise<Child> {
+  const child = fork(script, args, { execArgv: ['--import', 'tsx'], ...options }).setMaxListeners(0);
   const exited = once(child, 'exit');
   const kill = async (): Promise<void> => {
     child.kill('SIGKILL');

@@ -18,7 +18,7 @@ import { seaOf } from './water/sea';
 import { buildWaterData, isWater, type WaterData } from './water/waters';
 
 /** Raise this with any change to what is built, so that caches and browsers' tiles are replaced. */
-export const CITY_FORMAT = 4;
+export const CITY_FORMAT = 5;
 
 /** All that is kept of an extract: mostly typed arrays, which load in one read. */
 export interface CityData {
@@ -33,11 +33,13 @@ export interface CityData {
 
 /** About a kilometre: as far from a road as a taxi can be called. */
 const BOUNDS_MARGIN_DEGREES = 0.01;
+const STEPS = 4;
 
 export async function buildCity(file: string, onProgress?: (step: string) => void): Promise<CityData> {
+  let stepsBegun = 0;
   async function begin(step: string): Promise<void> {
-    onProgress?.(step);
-    // Lets the message out, and the cache's lock be renewed, before a long stretch of work.
+    onProgress?.(`${step} (${++stepsBegun} of ${STEPS})`);
+    // Lets the message out before a long stretch of work.
     await setImmediate();
   }
 

@@ -1,11 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { serialize } from 'node:v8';
 
 import lockfile from 'proper-lockfile';
 
-import { buildCity, CITY_FORMAT } from './buildCity';
+import { CITY_FORMAT } from './buildCity';
+import { buildInChild } from './buildInChild';
+import { CityFileError } from './cityFileError';
 import { checkExtract } from './osm/checkExtract';
 
 export interface CitySource {
@@ -20,7 +22,7 @@ const CHECKSUM_BYTES = 32;
 /** The lock only saves repeated work. The write is atomic, so losing the lock does no harm. */
 const LOCK = {
   realpath: false,
-  stale: 30_000,
+  stale: 10_000,
   update: 2000,
   retries: { retries: 2400, factor: 1, minTimeout: 250 },
   onCompromised: (): void => undefined,
@@ -47,13 +49,18 @@ async function readCache(cacheFile: string): Promise<Buffer | null> {
 }
 
 async function fillCache(cacheFile: string, { file, cacheDir, onProgress }: CitySource): Promise<Buffer> {
-  await mkdir(cacheDir, { recursive: true });
+  try {
+    await mkdir(cacheDir, { recursive: true });
+    await access(cacheDir, constants.W_OK);
+  } catch (cause) {
+    throw new CityFileError('no_cache', file, { cause });
+  }
   const release = await lockfile.lock(cacheFile, LOCK);
   const draft = `${cacheFile}.${randomUUID()}.tmp`;
   try {
     const builtMeanwhile = await readCache(cacheFile);
     if (builtMeanwhile) return builtMeanwhile;
-    const bytes = serialize(await buildCity(file, onProgress));
+    const bytes = await buildInChild(file, onProgress);
     await writeFile(draft, [checksumOf(bytes), bytes]);
     await rename(draft, cacheFile);
     return bytes;

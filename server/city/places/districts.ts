@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 
 import { indexBoxes, lowest, metresBetween, type Position, positionAt } from '../geometry';
+import type { Destination } from './destinations';
 
 export interface DistrictData {
   names: string[];
@@ -8,6 +9,15 @@ export interface DistrictData {
 }
 
 const FARTHEST_METRES = 6000;
+const TOWN_CENTRE_METRES = 1500;
+
+/** The point that stands for the whole city is left out, unless the city's centre has no other name. */
+export function districtsAmong(destinations: readonly Destination[], cityName: string): Destination[] {
+  const all = destinations.filter(({ isDistrict }) => isDistrict);
+  const hasOtherName = (centre: Position): boolean =>
+    all.some(({ name, position }) => name !== cityName && metresBetween(position, centre) < TOWN_CENTRE_METRES);
+  return all.filter(({ name, position }) => name !== cityName || !hasOtherName(position));
+}
 
 /** Most districts are mapped as points, so a spot belongs to the nearest one. Gives '' where none is near. */
 export function createDistrictFinder({ names, positions }: DistrictData): (point: Position) => string {

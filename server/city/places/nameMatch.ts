@@ -5,7 +5,7 @@ import { roleOf, type WordRole } from './vocabulary';
 
 export interface NameMatch {
   entry: number;
-  /** 0 when the whole name was typed exactly, and nothing else. */
+  /** At most 0 when the whole name was typed exactly, and nothing else. */
   doubt: number;
   /** A number typed with a street that is not part of its name. */
   houseNumber: number | undefined;
@@ -16,7 +16,16 @@ export interface NameMatch {
 const LEFT_OUT: Record<WordRole, number> = { filler: 0.04, title: 0.15, key: 0.55 };
 /** For a typed word that is neither in the name nor around it. */
 const EXTRA: Record<WordRole, number> = { filler: 0.4, title: 0.9, key: 5 };
-const DOUBT = { partial: 0.35, mostLeftOut: 1.3, notFromStart: 0.35, outOfOrder: 0.5, inContext: 0.9, extraNumber: 3 };
+const DOUBT = {
+  partial: 0.35,
+  mostLeftOut: 1.3,
+  notFromStart: 0.35,
+  outOfOrder: 0.5,
+  inContext: 0.9,
+  moreContext: 0.3,
+  titleOffStreet: 1.8,
+  extraNumber: 3,
+};
 const KIND_DOUBTS: Record<number, number> = {
   [NAME_KINDS.main]: 0,
   [NAME_KINDS.other]: 0.2,
@@ -26,6 +35,8 @@ const KIND_DOUBTS: Record<number, number> = {
 const MAX_NAME_WORDS = 30;
 /** Shorter than this, "far" is more likely the start of a name than of "farmacia". */
 const MIN_CATEGORY_LETTERS = 5;
+/** "Calle 4" is the street of that name before it is house 4 on some other Calle. */
+const NUMBERED_NAME_CREDIT = 2.2;
 const MAX_CANDIDATES = 3000;
 
 export class NameMatcher {
@@ -54,8 +65,9 @@ export class NameMatcher {
   /** The names that hold one of the terms, rarest term first, until there are too many to weigh. */
   private candidates(terms: readonly Term[]): Set<number> {
     const { starts, items } = this.places.wordNames;
-    const telling = terms.filter(isTelling);
-    const byRarity = (telling.length > 0 ? telling : terms)
+    // In "Pasaje B, El Renuevo" the only telling word is the district's, so titles are looked up too.
+    const sought = terms.some(isTelling) ? terms.filter((term) => isTelling(term) || term.role === 'title') : terms;
+    const byRarity = sought
       .map(({ words }) => ({ words, count: words.reduce((sum, word) => sum + starts[word + 1]! - starts[word]!, 0) }))
       .sort((a, b) => a.count - b.count);
     const names = new Set<number>();
@@ -75,6 +87,8 @@ export class NameMatcher {
     let doubt = KIND_DOUBTS[nameKind[name]!]!;
     let houseNumber: number | undefined;
     let hasKeyWord = false;
+    let endsInNumber = false;
+    let contextPrice = DOUBT.inContext;
     let used = 0;
     let previous = -1;
 
@@ -93,22 +107,29 @@ export class NameMatcher {
         houseNumber = Number(term.text);
         continue;
       }
-      const contextDoubt = isUnsure ? this.contextDoubt(entry, term) : Infinity;
+      const contextDoubt = isUnsure ? this.contextDoubt(entry, term) + contextPrice : Infinity;
       if (best >= 0 && bestDoubt <= contextDoubt) {
         used |= 1 << best;
         previous = best;
         doubt += bestDoubt;
+        endsInNumber ||= term.isNumber && bestDoubt === 0 && best === count - 1;
         hasKeyWord ||= this.roles[nameWords.items[first + best]!] === 'key';
-      } else if (contextDoubt < Infinity) doubt += Math.min(contextDoubt, EXTRA[term.role]);
-      else if (term.isNumber) doubt += DOUBT.extraNumber;
+      } else if (contextDoubt < Infinity) {
+        doubt += Math.min(contextDoubt, EXTRA[term.role]);
+        // A district of three words is hardly more doubtful than one of one.
+        if (term.role === 'key') contextPrice = DOUBT.moreContext;
+      } else if (term.isNumber) doubt += DOUBT.extraNumber;
       else if (houseNumber !== undefined && term.text.length === 1) doubt += EXTRA.filler;
+      else if (term.role === 'title' && entry >= streetCount) doubt += DOUBT.titleOffStreet;
       else if (term.role !== 'key' || strays-- > 0) doubt += EXTRA[term.role];
       else return null;
     }
 
     const isWhole = used === (1 << count) - 1;
     if (used === 0 || (houseNumber !== undefined && !hasKeyWord && !isWhole)) return null;
-    return { entry, doubt: isWhole ? doubt : doubt + this.leftOutDoubt(name, count, used), houseNumber, isCategory };
+    if (!isWhole) doubt += this.leftOutDoubt(name, count, used);
+    else if (endsInNumber && count > 1 && houseNumber === undefined) doubt -= NUMBERED_NAME_CREDIT;
+    return { entry, doubt, houseNumber, isCategory };
   }
 
   private contextDoubt(entry: number, term: Term): number {
@@ -117,7 +138,7 @@ export class NameMatcher {
     for (let at = starts[entry]!; at < starts[entry + 1]!; at++) {
       least = Math.min(least, term.doubts[items[at]!]!);
     }
-    return least + DOUBT.inContext;
+    return least;
   }
 
   private leftOutDoubt(name: number, count: number, used: number): number {

@@ -3,7 +3,7 @@ import { emptyLists, type PackedLists, packLists } from '../lists';
 import type { Shape } from '../osm/shapes';
 import { buildCornerData, type CornerData } from './corners';
 import { destinationsOf } from './destinations';
-import { createDistrictFinder, type DistrictData } from './districts';
+import { createDistrictFinder, type DistrictData, districtsAmong } from './districts';
 import { entriesOf, type Entry, type Surroundings } from './entries';
 import { type Street, streetsOf } from './streets';
 import { wordsOf } from './words';
@@ -49,9 +49,7 @@ type CityAround = Omit<Surroundings, 'districtAt'> & { isServed(point: Position)
 export function buildPlaceData(shapes: readonly Shape[], around: CityAround): PlaceData {
   const streets = streetsOf(shapes).filter(({ middle }) => around.isServed(middle));
   const destinations = destinationsOf(shapes).filter(({ position }) => around.isServed(position));
-  const settlements = destinations.filter(({ isDistrict }) => isDistrict);
-  // The point that stands for the whole city is not a district of it.
-  const parts = settlements.filter(({ name }) => name !== around.cityName || settlements.length === 1);
+  const parts = districtsAmong(destinations, around.cityName);
   const districts = { names: parts.map(({ name }) => name), positions: packPositions(parts.map((d) => d.position)) };
 
   const entries = entriesOf(streets, destinations, { ...around, districtAt: createDistrictFinder(districts) });

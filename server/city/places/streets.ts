@@ -8,6 +8,8 @@ export interface House {
   /** As written: "12", "12A" or "12-14". */
   text: string;
   number: number;
+  /** One of several numbers on one point, and so less exactly placed. */
+  isListed: boolean;
   position: Position;
 }
 
@@ -49,9 +51,11 @@ export function streetsOf(shapes: readonly Shape[]): Street[] {
     if (name) pieces.push({ name, shape });
     const street = tags['addr:street'] ?? tags['addr:place'];
     if (!street) continue;
-    for (const text of tags['addr:housenumber']?.split(/[;,]/) ?? []) {
+    const texts = tags['addr:housenumber']?.split(/[;,]/) ?? [];
+    for (const text of texts) {
       const number = Number(/\d+/.exec(text)?.[0]);
-      if (number < 1e6) pieces.push({ name: street, shape, house: { text: text.trim(), number, position: middle } });
+      const house = { text: text.trim(), number, isListed: texts.length > 1, position: middle };
+      if (number < 1e6) pieces.push({ name: street, shape, house });
     }
   }
   const bySpelling = groupBy(pieces, (piece) => piece.name);
@@ -108,7 +112,9 @@ function streetOf(pieces: Piece[]): Street {
     middle: lowest(points, (point) => metresBetween(point, centre))!,
     samples: [...new Map(pieces.flatMap(pointsOf).map((point) => [cellOf(point), point])).values()],
     wayPoints: ways.flatMap(pointsOf),
-    houses: pieces.flatMap(({ house }) => house ?? []).sort((a, b) => a.number - b.number),
+    houses: pieces
+      .flatMap(({ house }) => house ?? [])
+      .sort((a, b) => a.number - b.number || Number(a.isListed) - Number(b.isListed)),
     prominence: 0.4 + Math.min(0.7, 0.3 * Math.log2(1 + km)) + (isMain ? 0.5 : 0),
   };
 }

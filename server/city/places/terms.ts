@@ -27,9 +27,10 @@ const MAX_CHARACTERS = 200;
 export function termsOf(query: string, words: readonly string[]): Term[] {
   const typed = withoutFlat(wordsOf(query.slice(0, MAX_CHARACTERS)).slice(0, MAX_TERMS));
   const lastWord = typed.findLastIndex((text) => !isNumber(text));
+  let room = MAX_TERMS - typed.length;
   return typed.flatMap((text, index) => {
     const term = termOf(text, words, index === typed.length - 1 || (index === lastWord && text.length > 3));
-    if (term.words.length > 0 || term.isNumber) return [term];
+    if (term.words.length > 0 || term.isNumber || room-- <= 0) return [term];
     return splitInTwo(text, words)?.map((half) => termOf(half, words, false)) ?? [term];
   });
 }

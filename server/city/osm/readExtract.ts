@@ -33,7 +33,7 @@ export interface Extract {
   nodeIndex(id: number): number;
 }
 
-type Element = { id: number; tags?: Tags } & (
+export type OsmElement = { id: number; tags?: Tags } & (
   { type: 'node'; lat: number; lon: number } | { type: 'way'; refs: number[] } | { type: 'relation'; members: Member[] }
 );
 
@@ -61,7 +61,7 @@ export async function readExtract(file: string): Promise<Extract> {
   return { positions, nodeTags, relations, nodeIndex, ways: ways.flatMap((way) => partsInExtract(way, nodeIndex)) };
 }
 
-async function forEachElement(file: string, visit: (element: Element) => void): Promise<void> {
+async function forEachElement(file: string, visit: (element: OsmElement) => void): Promise<void> {
   try {
     await pipeline(
       // The parser throws from inside `write`. Fed by a generator rather than a stream, that rejects the pipeline.
@@ -69,7 +69,7 @@ async function forEachElement(file: string, visit: (element: Element) => void): 
         yield* createReadStream(file);
       },
       new OSMTransform({ withTags: true }, { highWaterMark: 1 }),
-      async (blocks: AsyncIterable<Element[]>) => {
+      async (blocks: AsyncIterable<OsmElement[]>) => {
         for await (const block of blocks) block.forEach(visit);
       },
     );

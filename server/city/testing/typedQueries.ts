@@ -49,6 +49,7 @@ const ADDRESS_FORMS: Record<string, Form> = {
   abbreviated: (street, number) =>
     TITLE.test(street) ? `${street.replace(/\S+/g, (word) => SHORT_TITLES[word] ?? word)} ${number}` : null,
   'title-dropped': (street, number) => (TITLE.test(street) ? `${street.replace(TITLE, '')} ${number}` : null),
+  'half-typed': (street, number) => (/\p{L}{6}$/u.test(street) ? `${number} ${street.slice(0, -2)}` : null),
   typo: (street, number, dice) => withTypo(street, dice)?.concat(' ', number) ?? null,
 };
 
@@ -83,5 +84,13 @@ export async function typedQueries(file: string, { perKind, seed }: { perKind: n
     });
   }
 
-  return [...sample(houses, 'addr:street', ADDRESS_FORMS, 100), ...sample(places, 'name', PLACE_FORMS, 250)];
+  const mapped = new Set(houses.map(({ tags }) => `${tags['addr:street']} ${tags['addr:housenumber']}`));
+  const unmappedNextDoor: Form = (street, number) => {
+    const nextDoor = `${street} ${Number(number) + 2}`;
+    return mapped.has(nextDoor) ? null : nextDoor;
+  };
+  return [
+    ...sample(houses, 'addr:street', { ...ADDRESS_FORMS, 'missing-number': unmappedNextDoor }, 100),
+    ...sample(places, 'name', PLACE_FORMS, 250),
+  ];
 }

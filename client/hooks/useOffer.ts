@@ -2,13 +2,17 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { journeyQueries } from '@/store/journeyQueries';
 import type { PaymentMethod } from '@shared/contract/fields';
-import type { TaxiType } from '@shared/contract/fleet';
+import type { NearbyTaxi, TaxiType } from '@shared/contract/fleet';
 import type { Booking, Quote } from '@shared/contract/trips';
 import type { Money } from '@shared/fare';
 
 import { useConfig, useTaxiTypes } from './useCatalogue';
 import type { Ends } from './useEnds';
+import { useNearby } from './useNearby';
 import { useAppSelector } from './useStore';
+
+/** More would bury the route. */
+const TAXIS_SHOWN = 3;
 
 export interface TaxiOption {
   type: TaxiType;
@@ -20,6 +24,8 @@ export interface TaxiOption {
 
 export interface Offer {
   quote: Quote | undefined;
+  /** The nearest few of the chosen type. */
+  taxis: NearbyTaxi[] | undefined;
   /** Null until the taxi types are known. */
   options: TaxiOption[] | null;
   chosen: TaxiOption | undefined;
@@ -40,14 +46,21 @@ export function useOffer({ pickup, drop }: Ends): Offer {
   const journey = pickup && drop && { pickup, drop, roundTrip, waitMinutes: roundTrip ? draft.waitMinutes : 0 };
   const { currentData: quote, error, isFetching, refetch } = journeyQueries.useQuoteQuery(journey ?? skipToken);
 
-  const options =
-    useTaxiTypes()?.map((type) => ({ type, ...quote?.options.find(({ taxiTypeId }) => taxiTypeId === type.id) })) ??
-    null;
+  // Taxis move while the sheet is open, so their times are kept fresh. The fares stand until Request.
+  const nearby = useNearby(pickup && { lat: pickup.lat, lng: pickup.lng }).found;
+
+  const optionFor = (type: TaxiType): TaxiOption => {
+    const isOfType = ({ taxiTypeId }: { taxiTypeId: string }): boolean => taxiTypeId === type.id;
+    const priced = quote?.options.find(isOfType);
+    return { type, estFare: priced?.estFare, etaMin: (nearby?.types.find(isOfType) ?? priced)?.etaMin };
+  };
+  const options = useTaxiTypes()?.map(optionFor) ?? null;
   const chosen = options?.find(({ type }) => type.id === draft.taxiTypeId) ?? options?.[0];
   const isSure = journey && chosen?.estFare && !isFetching && !error;
 
   return {
     quote,
+    taxis: nearby?.drivers.filter(({ taxiTypeId }) => taxiTypeId === chosen?.type.id).slice(0, TAXIS_SHOWN),
     options,
     chosen,
     paymentMethod,

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { catalogueApi } from '@/store/catalogue';
-import type { Draft } from '@/store/draft';
+import { type Draft, draftChanged } from '@/store/draft';
 import { AFRESH } from '@/store/journeyQueries';
 import { mayHaveBooked } from '@/store/sendBooking';
 import { selectLiveTrip, selectUnpaidTrip } from '@/store/trips';
@@ -50,11 +51,14 @@ export function useRequest({ booking, reprice }: Offer, onBooked: (tripId: strin
   return {
     send() {
       if (!booking) return;
-      setSent(draft);
+      // The default is the cheapest type, and a change of rates must not swap the taxi that was asked for.
+      const asked = { ...draft, taxiTypeId: booking.taxiTypeId };
+      dispatch(draftChanged(asked));
+      setSent(asked);
       void book(booking);
     },
     isBarred: !isOnline || liveTripId !== undefined || hasUnpaidTrip,
     isSending: isBooking || bookedId !== undefined,
-    error: sent === draft ? error : undefined,
+    error: shallowEqual(sent, draft) ? error : undefined,
   };
 }

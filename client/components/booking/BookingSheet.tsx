@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Divider } from '@/components/ui/Card';
 import { layout } from '@/components/ui/layout';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/theme';
 import type { Ends } from '@/hooks/useEnds';
+import { useHeight } from '@/hooks/useHeight';
 import { useOffer } from '@/hooks/useOffer';
 import { useAppDispatch } from '@/hooks/useStore';
 import { refusalIn } from '@/lib/failure';
@@ -57,22 +59,32 @@ function Head({ ends, onChange, onClose }: Omit<BookingSheetProps, 'onTrip'>): R
 export function BookingSheet({ ends, onChange, onTrip, onClose }: BookingSheetProps): ReactElement {
   const { t } = useTranslation();
   const offer = useOffer(ends);
-  const [height, setHeight] = useState(0);
+  const [height, measure] = useHeight();
   const refusal = refusalIn(offer.error);
   const isRefused = refusal?.status === AGAINST_A_RULE;
+  const setPickup = { label: t('home.setPickup'), onPress: () => onChange('pickup') };
 
   return (
     <>
-      <JourneyMap ends={ends} route={offer.quote?.route} sheetHeight={height} />
+      <JourneyMap ends={ends} offer={offer} sheetHeight={height} />
       <Sheet
         overMap
         // A modal would otherwise stay on top of a screen opened from it.
         visible={useIsFocused()}
         title={t('common.bookRide')}
         onClose={onClose}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onLayout={measure}
         head={<Head ends={ends} onChange={onChange} onClose={onClose} />}
-        footer={!isRefused && <RequestBar offer={offer} onTrip={onTrip} />}
+        footer={
+          !isRefused && (
+            <>
+              {!ends.pickup && ends.here === 'locating' && (
+                <Banner icon="navigation" tone="muted" title={t('booking.needsPickup')} action={setPickup} />
+              )}
+              <RequestBar offer={offer} onTrip={onTrip} />
+            </>
+          )
+        }
       >
         {isRefused ? (
           <RefusedJourney reason={refusal.message} onChange={onChange} />

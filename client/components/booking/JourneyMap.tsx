@@ -3,19 +3,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TaxiMap } from '@/components/map/TaxiMap';
 import type { Ends } from '@/hooks/useEnds';
+import type { Offer } from '@/hooks/useOffer';
 import { walkBetween } from '@/lib/walk';
 import { decodeRoute } from '@shared/geo';
 
 interface JourneyMapProps {
   ends: Ends;
-  route: string | undefined;
+  offer: Offer;
   /** Zero until the sheet has been measured. */
   sheetHeight: number;
 }
 
 /** The journey, framed in what the sheet leaves of the map. */
-export function JourneyMap({ ends: { pickup, drop }, route, sheetHeight }: JourneyMapProps): ReactElement {
+export function JourneyMap({ ends: { pickup, drop }, offer, sheetHeight }: JourneyMapProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const route = offer.quote?.route;
   // The road stays drawn while the same two ends are priced again.
   const between = JSON.stringify([pickup, drop]);
   const [drawn, setDrawn] = useState({ between, route });
@@ -29,6 +31,7 @@ export function JourneyMap({ ends: { pickup, drop }, route, sheetHeight }: Journ
       covered={{ top, bottom: sheetHeight }}
       pickup={pickup}
       drop={drop}
+      taxis={offer.taxis}
       route={drawn.route}
       walk={pickup && kerb && walkBetween(pickup, kerb)?.line}
     />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { ZOOM } from '@/constants/mapZoom';
 import { SIZE, SPACE } from '@/constants/theme';
 import { useAddress } from '@/hooks/useAddress';
 import type { Ends } from '@/hooks/useEnds';
+import { useHeight } from '@/hooks/useHeight';
 import { usePin } from '@/hooks/usePin';
 import { useAppSelector } from '@/hooks/useStore';
 import type { End } from '@/store/draft';
@@ -37,13 +38,13 @@ export function PinPicker({ end, ends, onChoose, onBack }: PinPickerProps): Reac
   const pin = usePin(ends[end] ?? ends.pickup ?? centre);
   const address = useAddress(pin.point);
   const { place, walk } = address;
-  const [panelHeight, setPanelHeight] = useState(0);
+  const [panelHeight, measurePanel] = useHeight();
   const covered = { top: insets.top, bottom: panelHeight };
 
   return (
     <View style={layout.fill}>
       <TaxiMap
-        camera={pin.aim && panelHeight > 0 ? { centre: pin.aim, zoom: ZOOM.closestFit } : null}
+        camera={pin.aim && panelHeight > 0 ? { centre: pin.aim, zoom: ZOOM.doorstep } : null}
         covered={covered}
         me={here}
         walk={walk?.line}
@@ -57,10 +58,7 @@ export function PinPicker({ end, ends, onChoose, onBack }: PinPickerProps): Reac
         onPress={onBack}
         style={[styles.back, { top: insets.top + SPACE.sm }]}
       />
-      <Panel
-        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-        style={[styles.panel, { paddingBottom: insets.bottom + SPACE.md }]}
-      >
+      <Panel onLayout={measurePanel} style={[styles.panel, { paddingBottom: insets.bottom + SPACE.md }]}>
         {here && (
           <RoundButton
             icon="crosshair"

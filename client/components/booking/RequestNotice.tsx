@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnpaidTripBanner } from '@/components/payment/UnpaidTripBanner';
 import { Banner, FailureBanner, OfflineBanner } from '@/components/ui/Banner';
 import { useFormat } from '@/hooks/useFormat';
 import type { Offer } from '@/hooks/useOffer';
@@ -25,12 +26,12 @@ export function RequestNotice({ offer, error, onTrip }: RequestNoticeProps): Rea
   const unpaidTrip = useAppSelector(selectUnpaidTrip);
   const refusal = refusalIn(error);
 
-  if (!isOnline) return <OfflineBanner hint={t(isUnsure ? 'booking.unsure' : 'booking.offline')} />;
+  if (!isOnline) return <OfflineBanner hint={t(isUnsure ? 'booking.unsure' : 'home.offlineHint')} />;
   if (liveTrip) {
     const action = { label: t('booking.openTrip'), onPress: () => onTrip(liveTrip.id) };
     return <Banner icon="navigation" title={t('booking.underWay')} action={action} />;
   }
-  if (unpaidTrip) return <Banner icon="credit-card" title={t('booking.unpaid')} />;
+  if (unpaidTrip) return <UnpaidTripBanner />;
   if (offer.error) return <FailureBanner error={offer.error} onRetry={offer.reprice} />;
   if (refusal?.estFare && offer.chosen) {
     const fare = format.money(refusal.estFare, offer.chosen.type.currency);

@@ -28,7 +28,7 @@ const SCORE_SPREAD = 3.5;
 const WEIGHT = { prominence: 0.6, prominenceOfAddress: 0.1, distance: 0.2, distanceOfCategory: 0.6 };
 const HOUSE_SCORE = { exact: 2.6, nextDoor: 1.2, none: -0.8 };
 const CORNER_SCORE = 0.8;
-const MAX_CORNER_SPLITS = 4;
+const MAX_CORNER_SPLITS = 5;
 const MAX_CORNER_STREETS = 20;
 
 export class PlaceSearch {
@@ -65,9 +65,10 @@ export class PlaceSearch {
     const joints = gaps.filter((at) => joinsStreets(terms[at]!.text)).slice(0, MAX_CORNER_SPLITS);
     const hits = [...hitsWith(0), ...joints.flatMap((at) => this.cornerHits(terms.slice(0, at), terms.slice(at + 1)))];
     if (hits.length > 0) return hits;
+    const splits = gaps.length <= MAX_CORNER_SPLITS ? gaps : [];
     return [
       // "Ejido / Colonia"
-      ...gaps.slice(0, MAX_CORNER_SPLITS).flatMap((at) => this.cornerHits(terms.slice(0, at), terms.slice(at))),
+      ...splits.flatMap((at) => this.cornerHits(terms.slice(0, at), terms.slice(at))),
       // "Cardal 3342, Uruguay": one word that fits nothing is let go, once enough else is typed.
       ...(terms.length > 2 ? hitsWith(1) : []),
     ];

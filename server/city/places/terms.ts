@@ -61,6 +61,7 @@ function termOf(text: string, words: readonly string[], mayBeUnfinished: boolean
   const [first, second] = [text.charCodeAt(0), text.charCodeAt(1)];
   for (let id = 0; id < words.length; id++) {
     const word = words[id]!;
+    if (word.length < text.length - 1 || (!mayBeUnfinished && word.length > text.length + 1)) continue;
     const a = word.charCodeAt(0);
     const b = word.charCodeAt(1);
     // A slip leaves one of the first two letters in one of the first two places.

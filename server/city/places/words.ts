@@ -30,7 +30,6 @@ export function isNumber(word: string): boolean {
 
 /** Whether one letter added, dropped, changed or swapped with the next turns `typed` into `word`, or into its start. */
 export function isOneSlipFrom(typed: string, word: string, mayBeUnfinished: boolean): boolean {
-  if (word.length < typed.length - 1) return false;
   let same = 0;
   while (same < typed.length && typed[same] === word[same]) same++;
   const isSwap = typed[same] === word[same + 1] && typed[same + 1] === word[same];

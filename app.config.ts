@@ -33,7 +33,10 @@ const config: ExpoConfig = {
   icon: './assets/app/icon.png',
   primaryColor: ROSE,
   locales: { en: { ios: REASONS.en }, es: { ios: REASONS.es } },
-  ios: { bundleIdentifier: appId },
+  ios: {
+    bundleIdentifier: appId,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: appId,
     adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: ROSE },
@@ -61,7 +64,11 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: STATUS_BAR_ICON, color: ROSE }],
     [
       'expo-image-picker',
-      { photosPermission: REASONS.en.NSPhotoLibraryUsageDescription, cameraPermission: false, microphonePermission: false },
+      {
+        photosPermission: REASONS.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(REASONS) }],

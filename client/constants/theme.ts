@@ -67,9 +67,12 @@ export const SPACE = { xxs: 4, xs: 6, sm: 10, md: 14, lg: 18, xl: 22, xxl: 28, x
 export const RADIUS = { input: 10, card: 20, sheet: 34, round: 999 } as const;
 export const SIZE = { target: 44, button: 50, input: 52, tabBar: 70, tabBarInset: 16, column: 480 } as const;
 
+/** In the dark a shadow does not show, so a faint rim parts what floats from the map. */
+const RIM = '0 0 0 1px rgba(255, 255, 255, 0.1)';
+
 export const SHADOW = {
-  soft: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' },
-  floating: { boxShadow: '0 6px 24px rgba(0, 0, 0, 0.2)' },
+  soft: { boxShadow: `${RIM}, 0 2px 10px rgba(0, 0, 0, 0.14)` },
+  floating: { boxShadow: `${RIM}, 0 6px 24px rgba(0, 0, 0, 0.2)` },
 } as const;
 
 export const FONT = { regular: 'Nunito_400Regular', bold: 'Nunito_700Bold', heavy: 'Nunito_800ExtraBold' } as const;

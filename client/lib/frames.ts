@@ -1,5 +1,5 @@
-/** Markers move a few points a second, so half the screen's rate looks smooth and spares the battery. */
-const FRAME_MS = 33;
+/** Markers move a few points a second, so a third of the screen's rate looks smooth and spares the battery. */
+const FRAME_MS = 50;
 
 const running = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;

@@ -20,14 +20,21 @@ const JUMP_KM = 1;
 const ON_ROAD_KM = 0.04;
 /** How much longer than the straight line the road between two reports can be. */
 const DETOUR = { times: 3, plusKm: 0.15 };
-const ROLL_IN_KM = 0.04;
+const ROLL_IN_KM = 0.025;
+/** The turns, in degrees, that are taken for a street corner. */
+const CORNER = { from: 40, to: 140 };
 
 function turn(from: number, to: number, share: number): number {
   return (from + shortestTurn(from, to) * Math.min(1, Math.max(0, share)) + 360) % 360;
 }
 
+function advance(pose: Pose, km: number): Pose {
+  const [lng, lat] = new CheapRuler(pose.lat).destination([pose.lng, pose.lat], km, pose.heading);
+  return { lat, lng, heading: pose.heading };
+}
+
 /** Across the map: it turns to face its way, drives, and turns to the reported heading. */
-export function straightGlide(from: Pose, to: Pose): Glide {
+function straightGlide(from: Pose, to: Pose): Glide {
   const km = distanceKm(from, to);
   if (km > JUMP_KM) return () => to;
   const course = km < STANDING_KM ? to.heading : headingBetween(from, to);
@@ -36,6 +43,28 @@ export function straightGlide(from: Pose, to: Pose): Glide {
     lat: from.lat + (to.lat - from.lat) * progress,
     lng: to.lng - eastward * (1 - progress),
     heading: turn(turn(from.heading, course, progress / TURN_SHARE), to.heading, 1 - (1 - progress) / TURN_SHARE),
+  });
+}
+
+/** A taxi that has turned did so where its two headings cross. Going by there keeps it off the rooftops. */
+function cornerGlide(from: Pose, to: Pose): Glide | null {
+  const km = distanceKm(from, to);
+  const bend = shortestTurn(from.heading, to.heading);
+  if (km > JUMP_KM || Math.abs(bend) < CORNER.from || Math.abs(bend) > CORNER.to) return null;
+
+  // The law of sines, on the triangle of the two reports and the corner.
+  const sine = (degrees: number): number => Math.sin((degrees * Math.PI) / 180);
+  const course = headingBetween(from, to);
+  const beforeKm = (km * sine(to.heading - course)) / sine(bend);
+  const afterKm = (km * sine(course - from.heading)) / sine(bend);
+  if (Math.min(beforeKm, afterKm) < STANDING_KM) return null;
+
+  const corner = advance(from, beforeKm);
+  const cornerAt = beforeKm / (beforeKm + afterKm);
+  const [before, after] = [straightGlide(from, corner), straightGlide(corner, to)];
+  return (progress) => ({
+    ...(progress < cornerAt ? before(progress / cornerAt) : after((progress - cornerAt) / (1 - cornerAt))),
+    heading: turn(from.heading, to.heading, cornerAt + (progress - cornerAt) / TURN_SHARE),
   });
 }
 
@@ -58,6 +87,7 @@ export function glideBetween(from: Spot, to: Pose, route: RouteLine | null): Gli
   return (
     (route && roadGlide(from, to, route)) ??
     (from.road && roadGlide(from, to, from.road.line)) ??
+    cornerGlide(from, to) ??
     straightGlide(from, to)
   );
 }
@@ -71,6 +101,5 @@ export function roadAhead(spot: Spot, end: Spot, route: RouteLine): LatLng[] {
 
 /** Where a newly seen taxi starts from, so that it rolls into place and the map is never frozen at first. */
 export function justBehind(pose: Pose): Pose {
-  const [lng, lat] = new CheapRuler(pose.lat).destination([pose.lng, pose.lat], -ROLL_IN_KM, pose.heading);
-  return { lat, lng, heading: pose.heading };
+  return advance(pose, -ROLL_IN_KM);
 }

@@ -30,8 +30,8 @@ const CARS = {
     taper: 13,
   },
   comfort: {
-    paint: { edge: '#C9CED6', side: '#14161B', top: '#3A3F4A', roof: '#2A2E37' },
-    glass: ['#A9C3DC', '#5D7690'],
+    paint: { edge: '#EEF1F7', side: '#1F2C55', top: '#4560A8', roof: '#3A5294' },
+    glass: ['#DCEAF8', '#93AECB'],
     sign: { ground: '#FFD23F', checks: '#212121', at: 50 },
     halfWidth: 19.5,
     nose: 6,
@@ -40,7 +40,7 @@ const CARS = {
     rearWindow: 81,
     tail: 94,
     taper: 15,
-    trim: '<rect x="42" y="57" width="16" height="9" rx="2" fill="#5D7690"/>',
+    trim: '<rect x="42" y="57" width="16" height="9" rx="2" fill="#93AECB"/>',
   },
   van: {
     paint: { edge: '#7C828C', side: '#D9DDE3', top: '#FFFFFF', roof: '#FFFFFF' },

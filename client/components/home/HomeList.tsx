@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RecentDestinations } from '@/components/booking/RecentDestinations';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/layout';
 import { SPACE } from '@/constants/theme';
 import { useStartBooking } from '@/hooks/useStartBooking';
 import { useTabBarSpace } from '@/hooks/useTabBarSpace';
@@ -22,18 +23,22 @@ export function HomeList({ whereabouts: { here }, nearby, banner }: HomeProps): 
   return (
     <ScrollView contentContainerStyle={[styles.content, clearance]}>
       {banner}
-      <ProfileButton />
-      <View style={styles.middle}>
-        <EmptyState icon="map" title={t('home.noMap.title')} hint={t('home.noMap.hint')} />
+      <View style={layout.row}>
+        <ProfileButton />
+        <View style={layout.fill}>
+          <WhereTo />
+        </View>
       </View>
-      <WhereTo />
       <RecentDestinations />
       <TaxiTypes nearby={nearby} isHere={here !== null} onPress={(taxiTypeId) => startBooking({ taxiTypeId })} />
+      <View style={styles.middle}>
+        <EmptyState icon="map" tone="muted" title={t('home.noMap.title')} hint={t('home.noMap.hint')} />
+      </View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg },
   middle: { flexGrow: 1, justifyContent: 'center' },
 });

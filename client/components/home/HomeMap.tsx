@@ -41,7 +41,7 @@ export function HomeMap({ whereabouts: { here, centre }, nearby, banner }: HomeP
   return (
     <View style={layout.fill}>
       <View style={[styles.over, styles.top, { top }]}>
-        <View onLayout={measureBanner} style={styles.banner}>
+        <View onLayout={measureBanner} style={bannerHeight > 0 && styles.banner}>
           {banner}
         </View>
         <ProfileButton />

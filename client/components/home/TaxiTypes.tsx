@@ -51,7 +51,12 @@ export function TaxiTypes({
       </View>
       <FailureBanner error={error} onRetry={retry} />
       {types ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tiles}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.line}
+          contentContainerStyle={styles.tiles}
+        >
           {types.map((type) => (
             <TaxiTypeTile
               key={type.id}
@@ -69,4 +74,8 @@ export function TaxiTypes({
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexGrow: 1, gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  // Tiles that do not fit run off the screen's edge, which shows that they scroll.
+  line: { marginHorizontal: -SPACE.lg },
+  tiles: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+});

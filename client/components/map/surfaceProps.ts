@@ -19,7 +19,7 @@ export interface SurfaceProps {
 
 export type Pin = 'me' | 'pickup' | 'drop';
 
-/** Moves a marker without a render. */
+/** Moves a marker without rendering the map around it. */
 export interface MarkerHandle {
   place(pose: Pose): void;
   fade(opacity: number): void;

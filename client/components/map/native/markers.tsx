@@ -1,6 +1,6 @@
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useState } from 'react';
 import { Platform } from 'react-native';
-import { type MapMarker, Marker } from 'react-native-maps';
+import { Marker } from 'react-native-maps';
 
 import comfort from '../../../../assets/markers/comfort.png';
 import drop from '../../../../assets/markers/drop.png';
@@ -33,18 +33,16 @@ export function PinMarker({ pin, at, label }: PinMarkerProps): ReactElement {
 }
 
 export function TaxiMarker({ ref, look, start, label, onPress }: TaxiMarkerProps): ReactElement {
-  const marker = useRef<MapMarker>(null);
-  useImperativeHandle(ref, () => ({
-    place: (pose) => marker.current?.setNativeProps({ coordinate: toCoordinate(pose), rotation: pose.heading }),
-    fade: (opacity) => marker.current?.setNativeProps({ opacity }),
-  }));
+  // As state, a frame's moves reach the native map in one commit. `setNativeProps` would make one for each taxi.
+  const [pose, place] = useState(start);
+  const [opacity, fade] = useState(0);
+  useImperativeHandle(ref, () => ({ place, fade }), []);
   return (
     <Marker
-      ref={marker}
       {...bitmap(look)}
-      coordinate={toCoordinate(start)}
-      rotation={start.heading}
-      opacity={0}
+      coordinate={toCoordinate(pose)}
+      rotation={pose.heading}
+      opacity={opacity}
       anchor={MIDDLE}
       zIndex={1}
       tracksViewChanges={false}

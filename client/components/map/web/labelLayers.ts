@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import type { SymbolLayerSpecification } from 'maplibre-gl';
 
 import type { MapPalette } from '@/constants/mapPalette';
@@ -14,22 +15,22 @@ const LABELS: Label[] = [
   {
     id: 'street-name',
     ...from('road', 'street'),
-    minzoom: 14.4,
+    minzoom: 13.8,
     ink: 'streetName',
-    layout: { ...ALONG_ROAD, 'symbol-spacing': 320, 'text-size': byZoom({ 14: 10, 18: 14 }) },
+    layout: { ...ALONG_ROAD, 'symbol-spacing': 220, 'text-size': byZoom({ 14: 9.5, 18: 14 }) },
   },
   {
     id: 'landmark-name',
     ...from('label', 'landmark'),
     ink: 'landmarkName',
-    layout: { 'text-size': byZoom({ 13: 10, 18: 13 }), 'text-max-width': 8, 'text-padding': 22 },
+    layout: { 'text-size': byZoom({ 13: 10, 18: 13 }), 'text-max-width': 8, 'text-padding': 12 },
   },
   {
     id: 'avenue-name',
     ...from('road', 'secondary', 'primary', 'motorway'),
-    minzoom: 12.5,
+    minzoom: 12,
     ink: 'streetName',
-    layout: { ...ALONG_ROAD, 'symbol-spacing': 360, 'text-size': byZoom({ 12: 10, 18: 15 }) },
+    layout: { ...ALONG_ROAD, 'symbol-spacing': 240, 'text-size': byZoom({ 12: 10, 18: 15 }) },
   },
   {
     id: 'park-name',
@@ -44,7 +45,7 @@ const LABELS: Label[] = [
     ink: 'districtName',
     layout: {
       'text-font': [FONT.heavy],
-      'text-size': byZoom({ 12: 9.5, 15: 13 }),
+      'text-size': byZoom({ 11: 8.5, 15: 13 }),
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.12,
       'text-max-width': 7,
@@ -61,7 +62,7 @@ const LABELS: Label[] = [
   {
     id: 'city-name',
     ...from('label', 'city'),
-    maxzoom: 12.5,
+    maxzoom: 11.3,
     ink: 'placeName',
     layout: { 'text-font': [FONT.heavy], 'text-size': byZoom({ 8: 13, 12: 20 }) },
   },
@@ -86,10 +87,10 @@ export function oneWayArrows(colors: MapPalette): SymbolLayerSpecification {
     minzoom: 15.5,
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 140,
-      'text-field': '›',
-      'text-font': [FONT.heavy],
-      'text-size': byZoom({ 15: 15, 18: 22 }),
+      'symbol-spacing': 100,
+      'text-field': String.fromCodePoint(Number(Feather.glyphMap['arrow-right'])),
+      'text-font': Object.keys(Feather.font),
+      'text-size': byZoom({ 15: 9, 18: 17 }),
       'text-keep-upright': false,
     },
     paint: { 'text-color': colors.arrow },

@@ -58,7 +58,7 @@ export function PinMarker({ pin, at: { lat, lng }, label }: PinMarkerProps): Rea
 
 /** Taxis shrink with the streets, down to a size that still shows their type. */
 function taxiScale(zoom: number): number {
-  return Math.min(1, Math.max(0.62, 1 - (ZOOM.closestFit - zoom) * 0.1));
+  return Math.min(1, Math.max(0.5, 1 - (ZOOM.closestFit - zoom) * 0.1));
 }
 
 function drawTaxi(element: HTMLElement | null, map: Map, pose: Pose): void {

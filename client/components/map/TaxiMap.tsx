@@ -43,7 +43,7 @@ export function TaxiMap(props: TaxiMapProps): ReactElement {
   };
 
   return (
-    <View onLayout={measure} style={[styles.map, { backgroundColor: MAP_PALETTES[useScheme()].land }]}>
+    <View testID="map" onLayout={measure} style={[styles.map, { backgroundColor: MAP_PALETTES[useScheme()].land }]}>
       {hasMap && move && (
         <Surface
           move={move}

@@ -16,11 +16,12 @@ const COMMANDS = {
   export: 'scripts/commands/export.ts',
   openapi: 'scripts/commands/openapi.ts',
   'build-web': 'scripts/commands/buildWeb.ts',
+  'build-city': 'server/city/builderMain.ts',
   prepare: 'scripts/commands/buildWeb.ts',
 };
 
 /** A copy that npm installed has only these, ready bundled, and came with its packages. */
-const SHIPPED_COMMANDS = ['start', 'server'];
+const SHIPPED_COMMANDS = ['start', 'server', 'build-city'];
 const IS_CLONE = existsSync(path.join(ROOT, 'scripts/commands'));
 
 function fail(message) {
@@ -88,7 +89,8 @@ if (command === 'prepare') {
 }
 
 if (IS_CLONE) {
-  if (packagesAreMissing(command !== 'server')) install();
+  // Only a running server asks for a city, and it must not have its packages replaced under it.
+  if (command !== 'build-city' && packagesAreMissing(command !== 'server')) install();
   await Promise.all([command, ...(command === 'prepare' ? SHIPPED_COMMANDS : [])].map(bundle));
   await (await import('esbuild')).stop();
 }

@@ -1,8 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 
-import { PACKAGE_ROOT } from '../../server/paths';
+import { LAUNCHER } from '../../server/paths';
 import type { Environment } from '../../server/settings/fields';
 import { readDemoSettings } from '../settings';
 import { ADMIN_TOKEN } from './testServer';
@@ -20,8 +19,8 @@ export interface Launched {
 const READY = /(?:Address: +|"url":")(http:[^\s"]+)[\s"]/;
 
 /** Runs `npm start` or `npm run server` as a user would, on a free port, with no settings but these. */
-export function launch(command: 'start' | 'server', settings: Environment): Launched {
-  const child = spawn(process.execPath, [path.join(PACKAGE_ROOT, 'scripts/launch.mjs'), command], {
+export function launch(command: 'start' | 'server', settings: Environment, launcher = LAUNCHER): Launched {
+  const child = spawn(process.execPath, [launcher, command], {
     env: { PATH: process.env.PATH, PORT: '0', WEB: 'off', ...settings },
   });
   const ended = once(child, 'close').then(([code]) => code as number | null);

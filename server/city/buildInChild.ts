@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-import { PACKAGE_ROOT } from '../paths';
+import { LAUNCHER } from '../paths';
 import { CityFileError, type CityFileProblem } from './cityFileError';
 
 export type BuilderMessage = { step: string } | { problem: CityFileProblem };
@@ -20,10 +20,8 @@ export async function buildInChild(
   onProgress?: (step: string) => void,
   heapMb = MOST_OF_MEMORY_MB,
 ): Promise<Buffer> {
-  const child = fork(path.join(PACKAGE_ROOT, 'server', 'city', 'builderMain.ts'), [path.resolve(file)], {
-    cwd: PACKAGE_ROOT,
-    execArgv: ['--import', 'tsx', `--max-old-space-size=${heapMb}`],
-    env: { ...process.env, TSX_TSCONFIG_PATH: 'tsconfig.node.json' },
+  const child = fork(LAUNCHER, ['build-city', path.resolve(file)], {
+    execArgv: [`--max-old-space-size=${heapMb}`],
     silent: true,
   });
   let problem: CityFileProblem | undefined;

@@ -1,7 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { PLAZA } from './demo/testing/actors';
-import { CHROMIUM_OPTIONS } from './e2e/support/chromium';
+import { CHROMIUM_OPTIONS, PHONE } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,11 +15,7 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     launchOptions: CHROMIUM_OPTIONS,
-    viewport: { width: 390, height: 844 },
-    locale: 'en-US',
-    timezoneId: 'America/Montevideo',
-    geolocation: { latitude: PLAZA.lat, longitude: PLAZA.lng },
-    permissions: ['geolocation'],
+    ...PHONE,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+import { PLAZA } from '../../demo/testing/actors';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
@@ -21,3 +23,12 @@ export const CHROMIUM_OPTIONS: LaunchOptions = {
   // The last two draw WebGL in software.
   args: ['--disable-quic', '--disable-sync', '--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
 };
+
+/** A phone at Plaza Independencia. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'America/Montevideo',
+  geolocation: { latitude: PLAZA.lat, longitude: PLAZA.lng },
+  permissions: ['geolocation'],
+} satisfies BrowserContextOptions;

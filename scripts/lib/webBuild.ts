@@ -21,7 +21,7 @@ const COMPRESSIBLE = /\.(m?js|css|html|json|svg|ttf|ico)$/;
 const STAMP = '.inputs';
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 
-async function filesAt(location: string): Promise<string[]> {
+export async function filesAt(location: string): Promise<string[]> {
   if (!existsSync(location)) return [];
   if ((await stat(location)).isFile()) return [location];
   const entries = await readdir(location, { recursive: true, withFileTypes: true });

@@ -10,12 +10,14 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/theme';
 import type { Ends } from '@/hooks/useEnds';
+import { useHasMap } from '@/hooks/useHasMap';
 import { useHeight } from '@/hooks/useHeight';
 import { useOffer } from '@/hooks/useOffer';
 import { useAppDispatch } from '@/hooks/useStore';
 import { refusalIn } from '@/lib/failure';
 import { draftChanged, type End } from '@/store/draft';
 
+import { Backdrop } from './Backdrop';
 import { EndsBox } from './EndsBox';
 import { JourneyMap } from './JourneyMap';
 import { RefusedJourney } from './RefusedJourney';
@@ -66,7 +68,7 @@ export function BookingSheet({ ends, onChange, onTrip, onClose }: BookingSheetPr
 
   return (
     <>
-      <JourneyMap ends={ends} offer={offer} sheetHeight={height} />
+      {useHasMap() ? <JourneyMap ends={ends} offer={offer} sheetHeight={height} /> : <Backdrop sheetHeight={height} />}
       <Sheet
         overMap
         // A modal would otherwise stay on top of a screen opened from it.

@@ -52,8 +52,12 @@ export function Sheet({
       closeDuration={0}
       onClose={onClose}
       customModalProps={{ visible, onRequestClose: onClose, statusBarTranslucent: true, 'aria-label': title }}
+      // A browser focuses the first thing in a dialog that takes focus, and would draw a ring round the mask.
+      customAvoidingViewProps={{ tabIndex: -1 }}
       customStyles={{
         wrapper: {
+          outlineStyle: 'solid',
+          outlineWidth: 0,
           backgroundColor: overMap ? 'transparent' : colors.scrim,
           paddingTop: insets.top + (overMap ? MAP_KEPT : SPACE.xl),
         },

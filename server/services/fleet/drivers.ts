@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Driver, DriverDetails, DriverToken } from '@shared/contract/fleet';
 
@@ -25,11 +25,6 @@ export interface Drivers {
 export const driverRatingAvg = sql<
   number | null
 >`round(${drivers.ratingSum}::numeric / nullif(${drivers.ratingCount}, 0), 2)::float8`;
-
-function jsonObject(fields: Record<keyof Driver, SQLWrapper>): SQL {
-  const pairs = Object.entries(fields).map(([key, value]) => sql`${key}::text, ${value}`);
-  return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-}
 
 function driverOnTrip(tripId: string): Refusal {
   const wording = {
@@ -77,16 +72,14 @@ export function createDrivers({ db, clock }: Context): Drivers {
         when ${online} and ${updatedAt} >= ${freshSince(clock.now())} then 'available'
         else 'offline' end`;
       const details = { id, name, photoUrl, plate, vehicleModel, taxiTypeId, ratingAvg: driverRatingAvg };
-      const reportedAt = sql`to_char(${updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-      const driver = jsonObject({ ...details, status, lat, lng, heading, updatedAt: reportedAt });
-      // One JSON value: decoding a large fleet row by row would stall every other request.
-      const [fleet] = await db
-        .select({ listed: sql<Driver[] | null>`json_agg(${driver} order by ${name}, ${id})` })
+      const rows = await db
+        .select({ ...details, status, lat, lng, heading, updatedAt })
         .from(drivers)
         .leftJoin(driverPositions, eq(driverPositions.driverId, id))
         .leftJoin(trips, and(eq(trips.driverId, id), tripIsLive))
-        .where(isNull(drivers.retiredAt));
-      return fleet?.listed ?? [];
+        .where(isNull(drivers.retiredAt))
+        .orderBy(asc(name), asc(id));
+      return rows.map((row) => ({ ...row, updatedAt: row.updatedAt?.toISOString() ?? null }));
     },
 
     async replaceToken(id) {

@@ -2,6 +2,9 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import type { Express } from 'express';
+
+import { createMessageClasses } from './messageClasses';
 import { StartupError } from './startupError';
 
 export interface Listener {
@@ -10,6 +13,8 @@ export interface Listener {
   /** What it is bound to. */
   address: string;
   serve(handler: RequestListener): void;
+  /** Faster than `serve`, for an app that is served from here on. */
+  serveApp(app: Express): void;
   /** Stops accepting, and resolves once the requests in flight are answered. */
   close(): Promise<void>;
 }
@@ -43,7 +48,8 @@ export async function listen(host: string, port: number): Promise<Listener> {
     inFlight -= 1;
     hangUpIfDrained();
   };
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+  const messages = createMessageClasses();
+  const server = createServer({ ...messages.options, keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
     inFlight += 1;
     response.on('close', answered);
     if (!server.listening) response.setHeader('Connection', 'close');
@@ -60,6 +66,10 @@ export async function listen(host: string, port: number): Promise<Listener> {
     address,
     serve(handler) {
       current = handler;
+    },
+    serveApp(app) {
+      messages.fitTo(app);
+      current = app;
     },
     async close() {
       const closed = once(server.close(), 'close');

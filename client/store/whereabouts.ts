@@ -3,7 +3,7 @@ import { createAsyncThunk, createSelector, createSlice } from '@reduxjs/toolkit'
 import { locate, type Reading } from '@/lib/locate';
 import { distanceKm, isInside, type LatLng } from '@shared/geo';
 
-import { catalogueSlice } from './catalogue';
+import { type catalogueSlice } from './catalogue';
 
 /** Less than this is the GPS wandering, which should move no pickup and refetch nothing. */
 const MOVED_KM = 0.025;

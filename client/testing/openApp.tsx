@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, render } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { tokenVault } from '@/lib/tokenVault';
@@ -19,12 +19,14 @@ export function somewhere(label = 'Test Street 1') {
 
 let openStore: AppStore | undefined;
 
-async function closeApp() {
+export async function closeApp() {
   if (!openStore) return;
-  cleanup();
+  await cleanupAsync();
   await openStore.flush();
   openStore.dispatch(api.util.resetApiState());
   openStore = undefined;
+  // The store tells its subscribers on the next frame, which must not outlive the test.
+  await new Promise(requestAnimationFrame);
 }
 
 /** Starts the app on what the device has saved, as after being killed. */

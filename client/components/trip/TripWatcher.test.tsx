@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { LocationTaskOptions } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Profiler } from 'react';
@@ -208,6 +208,10 @@ it('draws nothing again for a poll that changes nothing', async () => {
 
   await driver.moveTo(northOf(trip.pickup, 0.2));
   expect(await rendersDuringPoll()).toBeGreaterThan(0);
+
+  // The query cache's timers would otherwise outlive the test.
+  await cleanupAsync();
+  store.dispatch(api.util.resetApiState());
 });
 
 it('shares the status and a link through the system sheet', async () => {

@@ -15,6 +15,7 @@ const COMMANDS = {
   bench: 'scripts/commands/bench.ts',
   export: 'scripts/commands/export.ts',
   openapi: 'scripts/commands/openapi.ts',
+  screenshots: 'scripts/commands/screenshots.ts',
   'build-web': 'scripts/commands/buildWeb.ts',
   'build-city': 'server/city/builderMain.ts',
   prepare: 'scripts/commands/buildWeb.ts',

@@ -1,4 +1,4 @@
-import { textsIn } from '.';
+import { textsIn } from './allTexts';
 
 const placeholders = (texts: object): object =>
   Object.entries(texts)

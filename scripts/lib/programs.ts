@@ -5,6 +5,7 @@ import path from 'node:path';
 import { PACKAGE_ROOT } from '../../server/paths';
 
 const PROGRAMS = {
+  launch: 'scripts/launch.mjs',
   tsx: 'node_modules/tsx/dist/cli.mjs',
   expo: 'node_modules/expo/bin/cli',
   vitest: 'node_modules/vitest/vitest.mjs',

@@ -1,6 +1,6 @@
 import { Map, type MapOptions, setWorkerUrl } from 'maplibre-gl';
 
-setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
+export { setWorkerUrl };
 
 /** Sharper than this costs battery and shows no more. */
 const MAX_PIXEL_RATIO = 2;

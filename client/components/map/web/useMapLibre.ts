@@ -1,4 +1,4 @@
-import type { Map, VectorTileSource } from 'maplibre-gl';
+import type { ErrorEvent, Map, Tile } from 'maplibre-gl';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { MAP_PALETTES } from '@/constants/mapPalette';
@@ -6,13 +6,17 @@ import { ZOOM } from '@/constants/mapZoom';
 import { useConfig } from '@/hooks/useCatalogue';
 import { useIsShown } from '@/hooks/useIsShown';
 import { useScheme } from '@/hooks/usePalette';
+import { useIsOnline } from '@/hooks/useStore';
 import type { Viewpoint } from '@/lib/camera';
 
+import { loadMapLibre } from './loadMapLibre';
 import { CITY_SOURCE } from './mapContext';
 import type * as MapLibre from './mapLibre';
 import { mapStyle } from './mapStyle';
 
 const RETRY_MS = 8000;
+
+type TileAddress = Tile['tileID']['canonical'];
 
 interface Setup {
   container: RefObject<HTMLDivElement | null>;
@@ -25,19 +29,21 @@ export function useMapLibre({ container, start, still }: Setup): { map: Map | nu
   const [library, setLibrary] = useState<typeof MapLibre | null>(null);
   const [map, setMap] = useState<Map | null>(null);
   const [isFailing, setFailing] = useState(false);
-  const hasFailedTile = useRef(false);
+  const failedTiles = useRef<TileAddress[]>([]);
+  const isOnline = useIsOnline();
   const isShown = useIsShown();
   const scheme = useScheme();
   const city = useConfig()?.city;
   const tilesVersion = city?.tiles?.version;
 
   const load = useEffectEvent(() => {
-    const streets = map?.getSource<VectorTileSource>(CITY_SOURCE);
-    hasFailedTile.current = false;
-    if (streets) streets.setTiles(streets.tiles);
-    else import('./mapLibre').then(setLibrary, () => setFailing(true));
+    if (!library) loadMapLibre().then(setLibrary, () => setFailing(true));
+    const failed = failedTiles.current.splice(0);
+    // MapLibre fetches a failed tile again only when it is named.
+    if (failed.length > 0) map?.refreshTiles(CITY_SOURCE, failed);
+    map?.triggerRepaint();
   });
-  useEffect(() => load(), []);
+  useEffect(() => load(), [isOnline]);
   useEffect(() => {
     if (!isFailing || !isShown) return undefined;
     const timer = setInterval(load, RETRY_MS);
@@ -59,11 +65,11 @@ export function useMapLibre({ container, start, still }: Setup): { map: Map | nu
     if (!library || !container.current) return undefined;
     const created = create(library, container.current);
     created.once('style.load', () => setMap(created));
-    created.on('error', () => {
-      hasFailedTile.current = true;
+    created.on('error', ({ tile }: ErrorEvent & { tile?: Tile }) => {
+      if (tile) failedTiles.current.push(tile.tileID.canonical);
       setFailing(true);
     });
-    created.on('idle', () => setFailing(hasFailedTile.current));
+    created.on('idle', () => setFailing(failedTiles.current.length > 0));
     return () => {
       setMap(null);
       created.remove();

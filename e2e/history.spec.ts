@@ -64,3 +64,16 @@ test('saved trips outlive the app being killed in the middle of a refresh', asyn
   await page.reload();
   await expect(stops(page)).toHaveText(['Stop 1']);
 });
+
+test('the app opens with no connection, on its saved trips', async ({ page, context, signedIn }) => {
+  await addPastTrip(await signedIn(), 'Stop 1');
+  await page.goto('/app/history');
+  await expect(stops(page)).toHaveCount(1);
+  await page.evaluate(() => navigator.serviceWorker.ready);
+
+  await context.setOffline(true);
+  await page.reload();
+  await expect(page.getByText('Showing what is saved on this device.')).toBeVisible();
+  await stops(page).click();
+  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
+});

@@ -1,7 +1,8 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 const REFUSED = /^Failed to load resource: the server responded with a status of (\d+)/;
-const OFFLINE = /net::ERR_INTERNET_DISCONNECTED/;
+/** The second is how Chromium words it for a service worker. */
+const OFFLINE = /net::ERR_INTERNET_DISCONNECTED|^An unknown error occurred when fetching the script/;
 
 /** Collects what no test may cause: a console error, an uncaught exception, or a request to another machine. */
 export async function watchForFaults(context: BrowserContext, expectedStatuses: Set<number>): Promise<string[]> {

@@ -5,8 +5,10 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
+import { build as bundle } from 'esbuild';
 import { lock } from 'proper-lockfile';
 
+import { HASHED_NAME } from '../../server/middleware/webApp';
 import { PACKAGE_ROOT, WEB_ROOT } from '../../server/paths';
 import { StartupError } from '../../server/startupError';
 import { expoExport } from './expoExport';
@@ -49,6 +51,18 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
+async function addServiceWorker(root: string, revision: string): Promise<void> {
+  const urls = (await filesAt(root)).map((file) => `/${path.relative(root, file).replaceAll(path.sep, '/')}`);
+  const files = urls.map((url) => ({ url, revision: HASHED_NAME.test(url) ? null : revision }));
+  await bundle({
+    entryPoints: [path.join(PACKAGE_ROOT, 'client/serviceWorker.ts')],
+    outdir: root,
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(files) },
+  });
+}
+
 /** Builds aside and swaps at the end, so that an interrupted build is never served. */
 async function build(inputs: string): Promise<void> {
   if (!existsSync(path.join(PACKAGE_ROOT, 'node_modules/expo'))) {
@@ -64,6 +78,7 @@ async function build(inputs: string): Promise<void> {
     path.join(PACKAGE_ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER),
     path.join(draft, 'maplibre', MAP_WORKER),
   );
+  await addServiceWorker(draft, inputs);
   await Promise.all((await filesAt(draft)).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
   await writeFile(path.join(draft, STAMP), inputs);
   await rm(WEB_ROOT, { recursive: true, force: true });

@@ -5,7 +5,7 @@ import staticFiles from 'express-static-gzip';
 const APP_PAGES = ['/', '/app{/*page}', '/follow/*token'];
 
 /** Expo names such a file after its content, so it can be kept for ever. */
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^\\/]+$/;
+export const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^\\/]+$/;
 
 /** Serves the app's browser build from `root`, in the compressed copies that the build left beside each file. */
 export function webApp(root: string): Router {

@@ -1,3 +1,4 @@
+import { lookOf, type TaxiLook } from '@/lib/taxiLook';
 import { catalogueApi } from '@/store/catalogue';
 import type { TaxiType } from '@shared/contract/fleet';
 import type { Config } from '@shared/contract/service';
@@ -19,4 +20,8 @@ export function useTaxiTypes(): TaxiType[] | null {
     refetchOnFocus: true,
   });
   return useAppSelector((state) => state.catalogue.taxiTypes);
+}
+
+export function useTaxiLook(taxiTypeId: string): TaxiLook {
+  return useAppSelector((state) => lookOf(taxiTypeId, state.catalogue.taxiTypes ?? []));
 }

@@ -16,7 +16,7 @@ interface Car {
   trim?: string;
 }
 
-const CARS = {
+const SHAPES = {
   standard: {
     paint: { edge: '#9A6A00', side: '#F2A900', top: '#FFD23F', roof: '#FFDD66' },
     glass: ['#3B4A5C', '#161D26'],
@@ -56,6 +56,19 @@ const CARS = {
     trim: mirrored('<rect x="42.5" y="50" width="5" height="31" rx="1.5" fill="#C81E5E"/>'),
   },
 } satisfies Record<string, Car>;
+
+const CARS: Record<string, Car> = {
+  ...SHAPES,
+  eco: { ...SHAPES.standard, paint: { edge: '#14602B', side: '#23A04A', top: '#4CD273', roof: '#7BE39A' } },
+  premium: { ...SHAPES.comfort, paint: { edge: '#EEF1F7', side: '#101114', top: '#3A3D44', roof: '#2A2C31' } },
+  compact: {
+    ...SHAPES.standard,
+    paint: { edge: '#8A1C16', side: '#D9352B', top: '#F5604F', roof: '#FFFFFF' },
+    sign: SHAPES.comfort.sign,
+    nose: 15,
+    tail: 84,
+  },
+};
 
 function body({ halfWidth, nose, tail, taper, windscreen, paint }: Car): string {
   const [left, right] = [50 - halfWidth, 50 + halfWidth];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { lookOf } from '@/lib/taxiLook';
+import { useTaxiLook } from '@/hooks/useCatalogue';
 
 import { TAXI_PICTURES } from './taxiPictures';
 
@@ -9,7 +9,7 @@ import { TAXI_PICTURES } from './taxiPictures';
 export function TaxiArt({ taxiTypeId, size }: { taxiTypeId: string; size: number }): ReactElement {
   return (
     <Image
-      source={TAXI_PICTURES[lookOf(taxiTypeId)]}
+      source={TAXI_PICTURES[useTaxiLook(taxiTypeId)]}
       alt=""
       aria-hidden
       style={[styles.sideways, { width: size, height: size }]}

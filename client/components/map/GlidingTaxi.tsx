@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from '
 
 import { animate } from '@/lib/frames';
 import { glideBetween, justBehind, type Spot } from '@/lib/glide';
-import { lookOf } from '@/lib/taxiLook';
+import { useTaxiLook } from '@/hooks/useCatalogue';
 import type { Pose } from '@shared/geo';
 import type { RouteLine } from '@shared/routeLine';
 
@@ -55,5 +55,5 @@ export function GlidingTaxi(props: GlidingTaxiProps): ReactElement {
     });
   }, [isLeaving, fadeMs]);
 
-  return <TaxiMarker ref={marker} look={lookOf(taxiTypeId)} start={start} label={label} onPress={onPress} />;
+  return <TaxiMarker ref={marker} look={useTaxiLook(taxiTypeId)} start={start} label={label} onPress={onPress} />;
 }

@@ -3,15 +3,18 @@ import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 
 import comfort from '../../../../assets/markers/comfort.png';
+import compact from '../../../../assets/markers/compact.png';
 import drop from '../../../../assets/markers/drop.png';
+import eco from '../../../../assets/markers/eco.png';
 import me from '../../../../assets/markers/me.png';
 import pickup from '../../../../assets/markers/pickup.png';
+import premium from '../../../../assets/markers/premium.png';
 import standard from '../../../../assets/markers/standard.png';
 import van from '../../../../assets/markers/van.png';
 import { PIN_ANCHORS, type PinMarkerProps, type TaxiMarkerProps } from '../surfaceProps';
 import { toCoordinate } from './coordinates';
 
-const IMAGES = { standard, comfort, van, me, pickup, drop };
+const IMAGES = { standard, comfort, eco, premium, compact, van, me, pickup, drop };
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 /** A plain bitmap, which the two platforms name differently. Views as markers are slow, and clipped on Android. */

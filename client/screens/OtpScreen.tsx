@@ -12,6 +12,8 @@ import { useAppSelector } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
 import { formatPhone } from '@shared/phone';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function OtpScreen({ navigation }: ScreenProps<'Otp'>): ReactElement | null {
   const { t } = useTranslation();
   const { phone, resendAt, lockedUntil } = useAppSelector((state) => state.signIn);
@@ -27,7 +29,7 @@ export function OtpScreen({ navigation }: ScreenProps<'Otp'>): ReactElement | nu
     <Page
       tile={lockedSec > 0 ? 'lock' : 'message-square'}
       title={t('account.code.title')}
-      subtitle={t('account.code.subtitle', { phone: formatPhone(phone) })}
+      subtitle={t('account.code.subtitle', { phone: formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE) })}
       onBack={navigation.goBack}
     >
       <OfflineBanner />

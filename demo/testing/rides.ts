@@ -1,5 +1,6 @@
 import { drivingApi, type MeterReading } from '@shared/contract/driving';
 import type { RequestOf } from '@shared/contract/endpoint';
+import type { DriverDetails } from '@shared/contract/fleet';
 import { type Trip, tripsApi } from '@shared/contract/trips';
 import { RULES } from '@shared/rules';
 import type { TripStatus } from '@shared/tripStatus';
@@ -36,6 +37,7 @@ export interface Ride {
 export interface RideOptions {
   passenger?: Passenger;
   booking?: Partial<BookingInput>;
+  driver?: Partial<DriverDetails>;
   /** What the driver reports on completion. */
   meter?: MeterReading;
 }
@@ -65,7 +67,7 @@ export async function rideTo(
   const { pickup, taxiTypeId } = { ...BOOKING, ...booking };
   const passenger = options.passenger ?? (await server.addPassenger());
   // Nearer than any taxi that a test would place, so the offer is this driver's.
-  const driver = await server.addDriver(pickup, { taxiTypeId });
+  const driver = await server.addDriver(pickup, { ...options.driver, taxiTypeId });
   const params = { id: (await book(passenger, booking)).id };
   const read = () => passenger.call(tripsApi.get, { params });
 

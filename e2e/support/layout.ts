@@ -9,9 +9,11 @@ function layoutFaults(): string[] {
   const small = shown('button, input, textarea, [role=button], [role=radio], [role=checkbox], [role=switch]').filter(
     (control) => !control.closest('[aria-hidden=true]') && Math.min(control.offsetWidth, control.offsetHeight) < 44,
   );
+  const scrollsSideways = (element: HTMLElement | null): boolean =>
+    element !== null && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
   const cut = shown('div[dir=auto]').filter((text) => {
     const { left, right } = text.getBoundingClientRect();
-    return !text.closest('.maplibregl-map') && (left < 0 || right > innerWidth + 1);
+    return !text.closest('.maplibregl-map') && (left < 0 || right > innerWidth + 1) && !scrollsSideways(text);
   });
   return [
     ...small.map((each) => `Under 44 points: ${nameOf(each)}`),
@@ -19,8 +21,8 @@ function layoutFaults(): string[] {
   ];
 }
 
-export async function expectToFit(page: Page): Promise<void> {
-  expect.soft(await page.evaluate(layoutFaults), page.url()).toEqual([]);
+export async function expectToFit(page: Page, screen: string): Promise<void> {
+  expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
 }
 
 /** Does what a phone's text size setting does: text grows, and boxes and icons don't. Safe to repeat. */

@@ -14,16 +14,16 @@ import { lockTrip, updateTrip } from './trips/tripStore';
 const notCompleted = (): Refusal =>
   new Refusal(409, 'not_completed', {
     en: 'Only a completed trip can be rated.',
-    es: 'Solo se puede valorar un viaje completado.',
+    es: 'Solo se puede calificar un viaje completado.',
   });
 
 const alreadyRated = (): Refusal =>
-  new Refusal(409, 'already_rated', { en: 'You have already rated this trip.', es: 'Ya valoraste este viaje.' });
+  new Refusal(409, 'already_rated', { en: 'You have already rated this trip.', es: 'Ya calificaste este viaje.' });
 
 const ratingClosed = (): Refusal =>
   new Refusal(422, 'rating_closed', {
     en: `A trip can be rated for ${RULES.ratingDays} days after it ends.`,
-    es: `Un viaje se puede valorar durante ${RULES.ratingDays} días después de terminar.`,
+    es: `Un viaje se puede calificar durante ${RULES.ratingDays} días después de terminar.`,
   });
 
 export interface Ratings {

@@ -10,7 +10,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACE } from '@/constants/theme';
 import type { Ends } from '@/hooks/useEnds';
-import { useHasMap } from '@/hooks/useHasMap';
+import { canDrawMap } from '@/lib/canDrawMap';
 import { useHeight } from '@/hooks/useHeight';
 import { useOffer } from '@/hooks/useOffer';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -68,7 +68,7 @@ export function BookingSheet({ ends, onChange, onTrip, onClose }: BookingSheetPr
 
   return (
     <>
-      {useHasMap() ? <JourneyMap ends={ends} offer={offer} sheetHeight={height} /> : <Backdrop sheetHeight={height} />}
+      {canDrawMap() ? <JourneyMap ends={ends} offer={offer} sheetHeight={height} /> : <Backdrop sheetHeight={height} />}
       <Sheet
         overMap
         // A modal would otherwise stay on top of a screen opened from it.

@@ -9,7 +9,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Txt } from '@/components/ui/Txt';
 import { SPACE } from '@/constants/theme';
 import type { Ends } from '@/hooks/useEnds';
-import { useHasMap } from '@/hooks/useHasMap';
+import { canDrawMap } from '@/lib/canDrawMap';
 import { usePlaceSearch } from '@/hooks/usePlaceSearch';
 import { useAppSelector, useIsOnline } from '@/hooks/useStore';
 import type { End } from '@/store/draft';
@@ -40,7 +40,7 @@ export function PlaceSearch({ end, ends, onChoose, onSwitch, onPin, onBack }: Pl
   const [text, setText] = useState('');
   const from = end === 'drop' ? ends.pickup : here;
   const found = usePlaceSearch(text, from ?? centre);
-  const ways = { onChoose, onPin: useHasMap() && isOnline ? onPin : undefined };
+  const ways = { onChoose, onPin: canDrawMap() && isOnline ? onPin : undefined };
 
   const chooseBest = (): void => {
     const best = found?.isCurrent && found.places?.[0];

@@ -47,18 +47,18 @@ export function TaxiChoice({
     >
       <TaxiArt taxiTypeId={type.id} size={52} />
       <View style={layout.fill}>
-        <View style={[styles.line, styles.firstLine]}>
-          <Txt variant="strong" numberOfLines={2} style={layout.shrink}>
-            {type.name}
-          </Txt>
-          <Icon name="user" size={13} ink="muted" />
-          <Txt variant="small" ink="muted" style={styles.seats}>
-            {type.seats}
-          </Txt>
-          {fare ? (
-            <Txt variant="heading" style={styles.fare}>
-              {fare}
+        <View style={[layout.spread, styles.firstLine]}>
+          <View style={[layout.row, layout.shrink, styles.name]}>
+            <Txt variant="strong" numberOfLines={2} style={layout.shrink}>
+              {type.name}
             </Txt>
+            <Icon name="user" size={13} ink="muted" />
+            <Txt variant="small" ink="muted" style={styles.seats}>
+              {type.seats}
+            </Txt>
+          </View>
+          {fare ? (
+            <Txt variant="heading">{fare}</Txt>
           ) : (
             isPricing && (
               <View style={styles.unpriced}>
@@ -67,7 +67,7 @@ export function TaxiChoice({
             )
           )}
         </View>
-        <View style={[styles.line, styles.secondLine]}>
+        <View style={layout.spread}>
           <Txt variant="small" ink="muted" style={layout.shrink}>
             {rates}
           </Txt>
@@ -91,10 +91,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     borderRadius: RADIUS.card,
   },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.xxs },
   firstLine: { minHeight: TYPE.heading.lineHeight },
-  secondLine: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  seats: { flexGrow: 1, flexShrink: 0 },
-  fare: { flexShrink: 0 },
+  name: { gap: SPACE.xxs },
+  seats: { flexShrink: 0 },
   unpriced: { width: 56 },
 });

@@ -58,16 +58,16 @@ export const TicketCard = memo(function TicketCard({ ticket }: { ticket: Support
 
   return (
     <Card>
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View>
+        <View style={layout.spread}>
           <Txt variant="strong">{t(`feedback.contact.subjects.${ticket.subject}`)}</Txt>
-          {trip && (
-            <Txt variant="small" ink="muted">
-              {t('feedback.contact.linkedTrip', { trip: splitLabel(trip.drop.label).title })}
-            </Txt>
-          )}
+          <Pill tone={TONES[ticket.status]} label={t(`feedback.contact.status.${ticket.status}`)} />
         </View>
-        <Pill tone={TONES[ticket.status]} label={t(`feedback.contact.status.${ticket.status}`)} />
+        {trip && (
+          <Txt variant="small" ink="muted">
+            {t('feedback.contact.linkedTrip', { trip: splitLabel(trip.drop.label).title })}
+          </Txt>
+        )}
       </View>
       {messages.map(({ from, text, at }, index) => (
         <View

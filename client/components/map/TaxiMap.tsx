@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { MAP_PALETTES } from '@/constants/mapPalette';
 import { REFRESH_MS } from '@/constants/mapTiming';
-import { useHasMap } from '@/hooks/useHasMap';
+import { canDrawMap } from '@/lib/canDrawMap';
 import { useIsShown } from '@/hooks/useIsShown';
 import { useScheme } from '@/hooks/usePalette';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -25,7 +25,7 @@ const MOVE_MS = { quick: 600, follow: REFRESH_MS.trackedTaxi };
 export function TaxiMap(props: TaxiMapProps): ReactElement {
   const { camera, covered = UNCOVERED, route, walk, taxis = [], tracked, still = false } = props;
   const { t } = useTranslation();
-  const hasMap = useHasMap();
+  const hasMap = canDrawMap();
   const isReduced = useReducedMotion();
   const isLively = useIsShown() && !isReduced && !still;
   const [size, setSize] = useState<Frame | null>(null);

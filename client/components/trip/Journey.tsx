@@ -20,8 +20,8 @@ export function Journey({ trip }: { trip: Trip }): ReactElement {
   return (
     <Card>
       <Stops pickup={trip.pickup} drop={trip.drop} brief />
-      <View style={layout.row}>
-        <Txt variant="small" ink="muted" style={layout.fill}>
+      <View style={layout.spread}>
+        <Txt variant="small" ink="muted" style={layout.shrink}>
           {terms.join(' · ')}
         </Txt>
         <Txt variant="strong">{t('trip.estimate', { fare: format.money(trip.estFare, trip.currency) })}</Txt>

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useHasMap } from '@/hooks/useHasMap';
+import { canDrawMap } from '@/lib/canDrawMap';
 
 import type { TaxiMapProps } from '../map/mapProps';
 import { TaxiMap } from '../map/TaxiMap';
@@ -27,7 +27,7 @@ interface RideFrameProps {
 /** A map over a scrolling panel. The camera follows the scene until the map is moved by hand. */
 export function RideFrame({ scene, bar, tall, children }: RideFrameProps): ReactElement {
   const { t } = useTranslation();
-  const hasMap = useHasMap();
+  const hasMap = canDrawMap();
   const insets = useSafeAreaInsets();
   const [isFollowing, setIsFollowing] = useState(true);
   const barTop = insets.top + SPACE.sm;
@@ -53,7 +53,7 @@ export function RideFrame({ scene, bar, tall, children }: RideFrameProps): React
         )}
       </View>
       <Panel style={hasMap ? { maxHeight: tall ? '82%' : '56%' } : layout.fill}>
-        <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.md }]}>
           {children}
         </ScrollView>
       </Panel>

@@ -26,7 +26,7 @@ export function Vehicle({ plate, model }: { plate: string; model: string }): Rea
 const { surface, text } = PALETTES.light;
 
 const styles = StyleSheet.create({
-  vehicle: { maxWidth: '50%' },
+  vehicle: { flexShrink: 1 },
   plate: {
     paddingHorizontal: SPACE.sm,
     paddingVertical: 2,

@@ -55,7 +55,7 @@ export const feedback = texts(
   },
   {
     rating: {
-      title: 'Valora a tu conductor',
+      title: 'Califica a tu conductor',
       question: '¿Qué tal tu viaje?',
       stars_one: '{{count}} estrella',
       stars_other: '{{count}} estrellas',
@@ -71,12 +71,12 @@ export const feedback = texts(
         poor_route: 'Mala ruta',
       },
       comment: 'Comentario (opcional)',
-      submit: 'Enviar valoración',
-      thanks: 'Gracias por tu valoración',
-      done: 'Ya lo valoraste',
-      doneHint: 'Cada viaje se valora una sola vez.',
-      closed: 'Este viaje no se puede valorar',
-      closedHint: 'Un viaje completado se puede valorar durante {{days}} días.',
+      submit: 'Enviar calificación',
+      thanks: 'Gracias por tu calificación',
+      done: 'Ya lo calificaste',
+      doneHint: 'Cada viaje se califica una sola vez.',
+      closed: 'Este viaje no se puede calificar',
+      closedHint: 'Un viaje completado se puede calificar durante {{days}} días.',
     },
     contact: {
       title: 'Contacto',

@@ -155,8 +155,8 @@ export const trip = texts(
       return: 'A {{place}}',
     },
     step: {
-      requested: 'Búsqueda',
-      accepted: 'En camino',
+      requested: 'Pedido',
+      accepted: 'Viene',
       arriving: 'Llegó',
       in_progress: 'Viaje',
       outbound: 'Ida',

@@ -18,10 +18,6 @@
       #root {
         display: flex;
       }
-      /* Focus brings a message and its button clear of the floating tab bar. */
-      textarea {
-        scroll-margin-bottom: 180px;
-      }
     </style>
   </head>
   <body>

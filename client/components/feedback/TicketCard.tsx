@@ -11,40 +11,45 @@ import { splitLabel } from '@/lib/format';
 import { ticketsApi } from '@/store/tickets';
 import { replyInput, type SupportTicket } from '@shared/contract/support';
 
-import { FailureBanner } from '../ui/Banner';
+import { FailureBanner, OfflineBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { layout } from '../ui/layout';
 import { Pill } from '../ui/Pill';
+import { Sheet } from '../ui/Sheet';
 import { Txt } from '../ui/Txt';
 
 const TONES = { open: 'warning', answered: 'success', closed: 'muted' } as const;
 
-function ReplyBox({ ticketId }: { ticketId: string }): ReactElement {
+function ReplyBox({ ticket }: { ticket: SupportTicket }): ReactElement {
   const { t } = useTranslation();
   const [reply] = ticketsApi.useReplyToTicketMutation();
   const [isOpen, setIsOpen] = useState(false);
   const form = useSendText(
     replyInput,
-    (text) => reply({ id: ticketId, text }),
+    (text) => reply({ id: ticket.id, text }),
     () => setIsOpen(false),
   );
 
-  if (!isOpen)
-    return (
+  return (
+    <>
       <Button
         variant="plain"
         icon="corner-up-left"
         label={t('feedback.contact.reply')}
         onPress={() => setIsOpen(true)}
       />
-    );
-  return (
-    <>
-      <Field label={t('feedback.contact.reply')} multiline autoFocus {...form.field} />
-      <FailureBanner error={form.failure} />
-      <Button variant="secondary" label={t('feedback.contact.sendReply')} {...form.button} />
+      <Sheet
+        visible={isOpen}
+        title={t(`feedback.contact.subjects.${ticket.subject}`)}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t('feedback.contact.sendReply')} {...form.button} />}
+      >
+        <Field label={t('feedback.contact.reply')} multiline autoFocus {...form.field} />
+        <OfflineBanner hint={t('feedback.contact.offlineHint')} />
+        <FailureBanner error={form.failure} />
+      </Sheet>
     </>
   );
 }
@@ -80,7 +85,7 @@ export const TicketCard = memo(function TicketCard({ ticket }: { ticket: Support
           <Txt selectable>{text}</Txt>
         </View>
       ))}
-      {ticket.status !== 'closed' && <ReplyBox ticketId={ticket.id} />}
+      {ticket.status !== 'closed' && <ReplyBox ticket={ticket} />}
     </Card>
   );
 });

@@ -15,13 +15,15 @@ config.cacheVersion += apiUrl;
 
 // Every way of building the app passes through here, and only here are the platform and the mode both known.
 const { getTransformOptions } = config.transformer;
-config.transformer.getTransformOptions = (entryFiles, build, ...rest) => {
+config.transformer.getTransformOptions = async (entryFiles, build, ...rest) => {
   if (!build.dev && build.platform !== 'web' && !/^https:\/\/[^\s/?#][^\s?#]*$/.test(apiUrl)) {
     throw new Error(
       `A release build for phones needs EXPO_PUBLIC_API_URL set to the server's https:// address. It is "${apiUrl}".`,
     );
   }
-  return getTransformOptions(entryFiles, build, ...rest);
+  const options = await getTransformOptions(entryFiles, build, ...rest);
+  // A module runs when it is first used, so a launch pays only for its first screen.
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
 module.exports = config;

@@ -1,3 +1,5 @@
+import '@/i18n';
+
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';

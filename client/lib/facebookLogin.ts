@@ -1,12 +1,8 @@
 import { AuthRequest, makeRedirectUri, ResponseType } from 'expo-auth-session';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import type { Config } from '@shared/contract/service';
 
 import { absoluteUrl } from './absoluteUrl';
-
-// In a browser, Facebook sends its popup back to this app, which then hands the answer to the window that opened it.
-maybeCompleteAuthSession();
 
 /** Gives an access token, or null if the person backed out. Call it straight from a tap, or a browser blocks it. */
 export async function askFacebook(

@@ -42,7 +42,7 @@ export function PassengerFlow(): ReactElement {
   if (name === '') {
     return (
       <Flow key="setup" paths={SETUP_PATHS}>
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        <Stack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />
       </Flow>
     );
   }
@@ -56,13 +56,13 @@ export function PassengerFlow(): ReactElement {
         </>
       }
     >
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Booking" component={BookingScreen} />
-      <Stack.Screen name="TripLive" component={TripLiveScreen} />
-      <Stack.Screen name="Payment" component={PaymentScreen} getId={({ params }) => params.tripId} />
-      <Stack.Screen name="Receipt" component={ReceiptScreen} />
-      <Stack.Screen name="Rating" component={RatingScreen} />
+      <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Stack.Screen name="Booking" getComponent={() => BookingScreen} />
+      <Stack.Screen name="TripLive" getComponent={() => TripLiveScreen} />
+      <Stack.Screen name="Payment" getComponent={() => PaymentScreen} getId={({ params }) => params.tripId} />
+      <Stack.Screen name="Receipt" getComponent={() => ReceiptScreen} />
+      <Stack.Screen name="Rating" getComponent={() => RatingScreen} />
     </Flow>
   );
 }

@@ -11,9 +11,9 @@ const PATHS = { initialRouteName: 'SignIn', screens: { SignIn: '', Country: 'app
 export function SignInFlow(): ReactElement {
   return (
     <Flow paths={PATHS}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Country" component={CountryScreen} />
-      <Stack.Screen name="Otp" component={OtpScreen} />
+      <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+      <Stack.Screen name="Country" getComponent={() => CountryScreen} />
+      <Stack.Screen name="Otp" getComponent={() => OtpScreen} />
     </Flow>
   );
 }

@@ -19,10 +19,10 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Contact" component={ContactScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
+      <Tab.Screen name="Contact" getComponent={() => ContactScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

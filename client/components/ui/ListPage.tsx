@@ -7,6 +7,8 @@ import { useTabBarSpace } from '@/hooks/useTabBarSpace';
 import { Hero, type HeroProps } from './Hero';
 import { PageFrame } from './Page';
 
+const ROWS_IN_VIEW = 5;
+
 interface ListPageProps<Item> extends HeroProps {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
@@ -29,6 +31,7 @@ export function ListPage<Item extends { id: string }>({
     <PageFrame>
       <FlatList
         data={items}
+        initialNumToRender={ROWS_IN_VIEW}
         renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
         ListHeaderComponent={
           <>

@@ -237,6 +237,7 @@ for (const look of LOOKS) {
       await openTab(t('common.tabs.Contact'));
       await tap(t('feedback.contact.reply'));
       await see('rest-6-ticket', t('feedback.contact.sendReply'));
+      await tap(t('common.close'));
       await openTab(t('common.tabs.Settings'));
       await see('rest-7-settings', t('account.settings.notifications'));
       await tap(names.passenger);

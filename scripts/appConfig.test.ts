@@ -84,16 +84,16 @@ test.concurrent.each([
   ['https://taxi.example', ['android', 'ios', 'web', 'development']],
 ])('with the API at "%s", Metro builds for %j', async (address, allowed) => {
   const script = `
-    const { getTransformOptions } = require('./metro.config.cjs').transformer;
+    import config from './metro.config.cjs';
     const builds = { android: 'android', ios: 'ios', web: 'web', development: 'ios' };
     for (const [name, platform] of Object.entries(builds)) {
       try {
-        getTransformOptions([], { platform, dev: name === 'development' });
+        await config.transformer.getTransformOptions([], { platform, dev: name === 'development' });
         console.log(name);
       } catch (error) {
         if (!error.message.includes('EXPO_PUBLIC_API_URL')) throw error;
       }
     }`;
-  const built = await runNode(['--eval', script], { EXPO_PUBLIC_API_URL: address });
+  const built = await runNode(['--input-type=module', '--eval', script], { EXPO_PUBLIC_API_URL: address });
   expect(built.trim().split('\n')).toEqual(allowed);
 });

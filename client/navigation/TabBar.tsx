@@ -57,8 +57,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       role="navigation"
       style={[styles.bar, { bottom: useTabBarLift(), backgroundColor: ground, borderColor: colors.border }]}
     >
-      {tab('Home')}
-      {tab('History')}
+      <View style={styles.half}>
+        {tab('Home')}
+        {tab('History')}
+      </View>
       <Tappable
         aria-label={t(liveTripId ? 'common.tabs.liveTrip' : 'common.bookRide')}
         haptic="submit"
@@ -69,8 +71,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           <Icon name={liveTripId ? 'navigation' : 'plus'} size={26} ink="onBrand" />
         </BrandFill>
       </Tappable>
-      {tab('Contact')}
-      {tab('Settings')}
+      <View style={styles.half}>
+        {tab('Contact')}
+        {tab('Settings')}
+      </View>
     </View>
   );
 }
@@ -82,12 +86,14 @@ const styles = StyleSheet.create({
     right: SIZE.tabBarInset,
     flexDirection: 'row',
     height: SIZE.tabBar,
-    paddingHorizontal: SPACE.xs,
+    paddingHorizontal: SPACE.xxs,
     borderWidth: 1,
     borderRadius: RADIUS.round,
     ...SHADOW.floating,
   },
-  tab: { flex: 1, alignItems: 'center' },
+  half: { flex: 1, flexDirection: 'row' },
+  // A long caption borrows room from its neighbour.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   disc: { width: 36, height: 36, borderRadius: RADIUS.round },
   openDisc: { backgroundColor: BRAND.rose },
   caption: { fontFamily: FONT.bold, fontSize: 11, lineHeight: 15 },

@@ -14,14 +14,14 @@ export function RefusedJourney({ reason, onChange }: { reason: string; onChange:
   return (
     <View style={styles.refusal}>
       <Banner icon="alert-triangle" title={reason} />
-      <View style={layout.row}>
+      <View style={layout.wrap}>
         {ENDS.map((end) => (
           <Button
             key={end}
             variant="secondary"
             label={t(`booking.change.${end}`)}
             onPress={() => onChange(end)}
-            style={layout.fill}
+            style={styles.change}
           />
         ))}
       </View>
@@ -29,4 +29,4 @@ export function RefusedJourney({ reason, onChange }: { reason: string; onChange:
   );
 }
 
-const styles = StyleSheet.create({ refusal: { gap: SPACE.sm, paddingTop: SPACE.md } });
+const styles = StyleSheet.create({ refusal: { gap: SPACE.sm, paddingTop: SPACE.md }, change: { flexGrow: 1 } });

@@ -36,6 +36,13 @@ export function useMapLibre({ container, start, still }: Setup): { map: Map | nu
   const city = useConfig()?.city;
   const tilesVersion = city?.tiles?.version;
 
+  // Whatever failed for want of a connection is tried again at once, so it is no fault to report.
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (wasOnline !== isOnline) {
+    setWasOnline(isOnline);
+    setFailing(false);
+  }
+
   const load = useEffectEvent(() => {
     if (!library) loadMapLibre().then(setLibrary, () => setFailing(true));
     const failed = failedTiles.current.splice(0);
